@@ -1,0 +1,11 @@
+/** Temporary files, which exist outside the encrypted database only while an import or export needs them. */
+export interface FileService {
+  /** Writes `bytes` under `fileName` in a new temporary directory and returns the file's URI. */
+  writeTemporaryFile(fileName: string, bytes: Uint8Array): Promise<string>;
+  readBytes(uri: string): Promise<Uint8Array>;
+  getByteCount(uri: string): Promise<number>;
+  /** Deletes the file and the temporary directory made for it. Does nothing when the file is absent. */
+  deleteTemporaryFile(uri: string): Promise<void>;
+  /** Deletes every temporary file, including those that the picker and print libraries leave behind. */
+  deleteAllTemporaryFiles(): Promise<void>;
+}

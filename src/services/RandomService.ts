@@ -1,0 +1,5 @@
+export interface RandomService {
+  createId(): string;
+  /** Cryptographically secure. */
+  getRandomBytes(byteCount: number): Promise<Uint8Array>;
+}
