@@ -1,0 +1,25 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useTheme } from './theme/ThemeContext';
+import { SPACING } from './theme/tokens';
+
+// Most reads finish within a frame, and a spinner that flashes makes them feel slower.
+const SPINNER_DELAY_MS = 200;
+
+export function LoadingState(): ReactNode {
+  const { colors } = useTheme();
+  const [isSpinnerVisible, setIsSpinnerVisible] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSpinnerVisible(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <View style={styles.container}>
+      {isSpinnerVisible && <ActivityIndicator aria-label="Loading" size="large" color={colors.primary} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xxl },
+});
