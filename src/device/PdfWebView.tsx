@@ -1,0 +1,4 @@
+// SEAM: replaced by its feature.
+export function PdfWebView(): null {
+  return null;
+}

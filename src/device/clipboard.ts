@@ -1,0 +1,8 @@
+import { setStringAsync } from 'expo-clipboard';
+import type { ClipboardService } from '../services/ClipboardService';
+
+export const clipboard: ClipboardService = {
+  async copyText(text) {
+    await setStringAsync(text);
+  },
+};

@@ -1,0 +1,4 @@
+// SEAM: replaced by its feature.
+export function useStartPdfImport(): (patientId?: string) => Promise<void> {
+  return async () => undefined;
+}

@@ -1,0 +1,32 @@
+import { useRef, type ReactNode } from 'react';
+import { findUnsavedSession } from '../../database/drafts';
+import type { ScreenProps } from '../../navigation/routes/RootRoutes';
+import { useServices } from '../../services/ServicesContext';
+import { QueryFallbackScreen } from '../../ui/QueryFallback';
+import { useDatabaseQuery } from '../storage/useDatabaseQuery';
+import { SessionEditor } from './SessionEditor';
+import { loadSessionFormSource } from './sessionForm';
+
+export function SessionEditorScreen({ navigation, route }: ScreenProps<'SessionEditor'>): ReactNode {
+  const { patientId, startsAt, focusesNotes } = route.params;
+  const { random } = useServices();
+  // A reload must find the same session again, also after it has been saved and is no longer a draft.
+  const sessionIdRef = useRef(route.params.sessionId);
+
+  const query = useDatabaseQuery(['sessionForm', route.key], async (database) => {
+    sessionIdRef.current ??= (await findUnsavedSession(database, patientId))?.sessionId ?? random.createId();
+    return loadSessionFormSource(database, { patientId, sessionId: sessionIdRef.current });
+  });
+
+  // A failed reload keeps `data`, and with it the form and its text.
+  if (!query.data) return <QueryFallbackScreen query={query} onBack={navigation.goBack} />;
+  // Accepting a record saves the session from another screen; the key then restarts the form from the saved row.
+  return (
+    <SessionEditor
+      key={query.data.session?.updatedAt}
+      source={query.data}
+      initialStartsAt={startsAt}
+      focusesNotes={focusesNotes}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+// SEAM: replaced by its feature.
+export function useOfferToCancelFutureSessions(): (patientId: string) => Promise<void> {
+  return async () => undefined;
+}

@@ -1,0 +1,52 @@
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import type { ReactNode } from 'react';
+import type { StorageFailure } from '../../database/openStorage';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen, ScreenFooter } from '../../ui/Screen';
+import { useStorage } from './StorageContext';
+import { useEraseAllData } from './useEraseAllData';
+
+const FAILURE_TEXTS: Record<StorageFailure, { title: string; message: string }> = {
+  keyUnavailable: {
+    title: 'Your records can’t be opened yet',
+    message: 'The phone didn’t hand over the key to your records. Try again, or restart the phone.',
+  },
+  keyMissing: {
+    title: 'The key to your records is missing',
+    message:
+      'Your records are encrypted, and this phone doesn’t have their key. This can happen after moving to a new phone.',
+  },
+  damaged: {
+    title: 'Your records can’t be read',
+    message: 'The file that holds them appears to be damaged.',
+  },
+  newerSchema: {
+    title: 'Update the app',
+    message: 'Your records were saved by a newer version. Update the app to open them.',
+  },
+  openFailed: {
+    title: 'Your records didn’t open',
+    message: 'Check that the phone has free storage, then try again.',
+  },
+};
+
+export function RecoveryScreen({ failure }: { failure: StorageFailure }): ReactNode {
+  const { reopenStorage } = useStorage();
+  const eraseAllData = useEraseAllData();
+  const { title, message } = FAILURE_TEXTS[failure];
+  return (
+    <Screen>
+      <EmptyState
+        icon={ShieldAlert}
+        tone="warning"
+        title={title}
+        message={`${message} Nothing has been changed or deleted.`}
+      />
+      <ScreenFooter>
+        <Button label="Retry" onPress={() => reopenStorage()} />
+        <Button label="Erase all data" variant="plainDanger" onPress={eraseAllData} />
+      </ScreenFooter>
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+// SEAM: replaced by its feature.
+export type ReportRoutes = {
+  ReportExport: { patientId: string; sessionId?: string };
+};
