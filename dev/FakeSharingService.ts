@@ -1,0 +1,15 @@
+import type { FileService } from '../src/services/FileService';
+import type { SharingService } from '../src/services/SharingService';
+import type { ExternalFiles } from './ExternalFiles';
+
+export class FakeSharingService implements SharingService {
+  constructor(
+    private readonly files: FileService,
+    private readonly externalFiles: ExternalFiles,
+  ) {}
+
+  async sharePdf(uri: string): Promise<void> {
+    const name = decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1));
+    await this.externalFiles.receiveFile({ name, bytes: await this.files.readBytes(uri) }, 'shareSheet');
+  }
+}

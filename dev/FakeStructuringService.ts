@@ -1,0 +1,2 @@
+// SEAM: replaced by its feature.
+export class FakeStructuringService {}

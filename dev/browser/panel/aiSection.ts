@@ -1,0 +1,7 @@
+// SEAM: replaced by its feature.
+import type { Fakes } from '../../createFakes';
+import type { PanelSection } from './PanelSection';
+
+export function createAiSection(_fakes: Fakes): PanelSection {
+  return { title: 'AI', controls: [] };
+}

@@ -1,0 +1,4 @@
+// SEAM: replaced by its feature.
+import type { Database } from '../../src/database/Database';
+
+export async function seedScores(_database: Database, _now: number): Promise<void> {}

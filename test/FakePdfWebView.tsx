@@ -1,0 +1,4 @@
+// SEAM: replaced by its feature.
+export function createFakePdfWebView() {
+  return { Component: () => null };
+}

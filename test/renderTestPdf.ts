@@ -1,0 +1,4 @@
+// SEAM: replaced by its feature.
+export async function renderTestPdf() {
+  return new Uint8Array();
+}
