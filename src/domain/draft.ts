@@ -4,6 +4,8 @@ export const NO_SUBJECT_ID = 'none';
 export const SESSION_FORM_NAME = 'session';
 /** An unaccepted record. Its `subjectId` is the id of the session, which may be unsaved. */
 export const NEW_RECORD_FORM_NAME = 'newRecord';
+/** The edited text of the AI sheet. Its `subjectId` is the id of the session, which may be unsaved. */
+export const AI_SHEET_FORM_NAME = 'aiSheet';
 
 export interface DraftKey {
   formName: string;

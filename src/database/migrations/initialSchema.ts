@@ -69,6 +69,14 @@ export const INITIAL_SCHEMA_STATEMENTS: readonly string[] = [
   `CREATE INDEX sessions_without_notes ON sessions (patientId, id) WHERE status = 'done' AND notes = ''`,
   `CREATE INDEX sessions_unpaid ON sessions (patientId, startsAt) WHERE feeCents > 0 AND isPaid = 0`,
   `CREATE INDEX sessions_with_event ON sessions (startsAt) WHERE calendarEventId IS NOT NULL`,
+  `CREATE INDEX sessions_by_event ON sessions (calendarEventId) WHERE calendarEventId IS NOT NULL`,
+  // Lets calendar sync find an edited session of any date without reading the whole history.
+  `CREATE INDEX sessions_with_stale_event ON sessions (startsAt) WHERE calendarEventState IS NOT NULL AND (
+    calendarEventId IS NULL OR status = 'cancelled' OR isCalendarEnabled = 0
+    OR patientId != json_extract(calendarEventState, '$.patientId')
+    OR startsAt != json_extract(calendarEventState, '$.startsAt')
+    OR durationMin != json_extract(calendarEventState, '$.durationMin')
+  )`,
 
   `CREATE TABLE orphaned_calendar_events (calendarEventId TEXT PRIMARY KEY NOT NULL)`,
 

@@ -25,6 +25,7 @@ export class DraftWriter<Values extends object> {
   private baseValues: Values;
   private values: Values;
   private isWriteDue = false;
+  private isExposed = false;
   private timer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly options: DraftWriterOptions<Values>) {
@@ -52,18 +53,23 @@ export class DraftWriter<Values extends object> {
   }
 
   /** Writes every field, even without changes, so that another screen can read an unsaved subject. */
-  async exposeDraft(): Promise<boolean> {
-    if (!this.options.storesAllFields || this.hasChanges()) return this.flushDraft();
+  exposeDraft(): Promise<boolean> {
+    this.isExposed = this.options.storesAllFields;
+    this.isWriteDue ||= this.isExposed;
+    return this.flushDraft();
+  }
+
+  /** The last write. It deletes a draft that `exposeDraft` stored without changes. */
+  async closeDraft(): Promise<void> {
+    this.isWriteDue ||= this.isExposed;
+    this.isExposed = false;
     await this.flushDraft();
-    const isStored = await this.writeDraft(this.values);
-    // The next flush, at the latest when the form closes, deletes the draft again.
-    this.isWriteDue = true;
-    return isStored;
   }
 
   /** Treats `baseValues` as saved. Whatever was typed after them stays a draft. */
   async resetBaseValues(baseValues: Values): Promise<void> {
     this.baseValues = baseValues;
+    this.isExposed = false;
     this.isWriteDue = true;
     await this.flushDraft();
   }
@@ -84,7 +90,7 @@ export class DraftWriter<Values extends object> {
 
   // Storing only changed fields keeps a restored draft from undoing edits made elsewhere, such as attendance.
   private createDraft(): Partial<Values> | null {
-    if (!this.hasChanges()) return null;
+    if (!this.hasChanges() && !this.isExposed) return null;
     return this.options.storesAllFields
       ? this.values
       : (Object.fromEntries(this.listChangedEntries()) as Partial<Values>);

@@ -82,7 +82,7 @@ export function useDraftForm<Values extends FieldValues, Fields>(
     });
     return () => {
       unsubscribe();
-      void writer.flushDraft();
+      void writer.closeDraft();
     };
   }, [form, writer]);
 
