@@ -3,7 +3,6 @@ import type { FileService } from '../src/services/FileService';
 import type { PrintOutcome, PrintService } from '../src/services/PrintService';
 import type { ExternalFiles } from './ExternalFiles';
 
-
 export type RenderPdf = (html: string) => Promise<Uint8Array>;
 
 export class FakePrintService implements PrintService {

@@ -21,7 +21,9 @@ export async function parseTestPdf(bytes: Uint8Array) {
       .filter((stream) => stream instanceof PDFRawStream)
       .map((stream) => Buffer.from(decodePDFRawStream(stream).decode()).toString('latin1'))
       .join('\n');
-    const lines = [...operators.matchAll(/<(\w+)> Tj/g)].map(([, hex = '']) => Buffer.from(hex, 'hex').toString('latin1'));
+    const lines = [...operators.matchAll(/<(\w+)> Tj/g)].map(([, hex = '']) =>
+      Buffer.from(hex, 'hex').toString('latin1'),
+    );
     return { ...page.getSize(), lines };
   });
   return { html: pdf.getSubject() ?? '', pages };

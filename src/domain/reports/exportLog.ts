@@ -20,7 +20,9 @@ export interface ExportLog {
  * Japanese or Korean two initials can be the whole name.
  */
 export function createReportFileName(type: ReportType, patientName: string, issueDate: CalendarDate): string {
-  const initials = getInitials(patientName).normalize('NFD').replace(/[^A-Z]/g, '');
+  const initials = getInitials(patientName)
+    .normalize('NFD')
+    .replace(/[^A-Z]/g, '');
   const parts = [...REPORT_TYPE_LABELS[type].split(' '), initials, issueDate];
   return `${parts.filter((part) => part !== '').join('-')}.pdf`;
 }

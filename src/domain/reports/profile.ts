@@ -18,7 +18,9 @@ export const profileSchema: z.ZodType<Profile, Profile> = z.object({
   practitionerName: lineSchema,
   practitionerTitle: lineSchema,
   practitionerRegistration: lineSchema,
-  practitionerAddress: z.string().transform((text) => removeDictationPlaceholders(text).trim())
+  practitionerAddress: z
+    .string()
+    .transform((text) => removeDictationPlaceholders(text).trim())
     .refine((text) => text.length <= MAX_ADDRESS_LENGTH, `Use ${MAX_ADDRESS_LENGTH} characters or fewer.`)
     .refine(
       (text) => text.split('\n').length <= MAX_ADDRESS_LINE_COUNT,

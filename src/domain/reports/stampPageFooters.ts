@@ -33,7 +33,10 @@ export async function stampPageFooters(bytes: Uint8Array): Promise<StampedPdf> {
       color: grayscale(0.82),
     });
     page.drawText(FOOTER_NOTICE, { ...textStyle, x: PAGE_MARGIN_PT });
-    page.drawText(pageLabel, { ...textStyle, x: rightEdge - font.widthOfTextAtSize(pageLabel, FONT_SIZE_PT) });
+    page.drawText(pageLabel, {
+      ...textStyle,
+      x: rightEdge - font.widthOfTextAtSize(pageLabel, FONT_SIZE_PT),
+    });
   }
   return {
     bytes: await pdf.save({ useObjectStreams: false, objectsPerTick: OBJECTS_PER_TICK }),
