@@ -3,12 +3,15 @@ import type { FileService } from '../src/services/FileService';
 import type { ExternalFiles, NamedFile } from './ExternalFiles';
 
 export class FakeFilePickerService implements FilePickerService {
+  doesPickingFail = false;
+
   constructor(
     private readonly files: FileService,
     private readonly externalFiles: ExternalFiles,
   ) {}
 
   async pickFiles(options: { kind: PickedFileKind; allowsMultiple: boolean }): Promise<PickedFile[]> {
+    if (this.doesPickingFail) throw new Error('UNABLE_TO_OPEN_FILE_TYPE');
     const chosenFiles = await this.externalFiles.chooseFiles(options);
     return Promise.all(chosenFiles.map((file) => this.createPickedFile(file)));
   }

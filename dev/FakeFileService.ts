@@ -1,3 +1,4 @@
+import { toHex } from '@exodus/bytes/hex.js';
 import type { FileService } from '../src/services/FileService';
 
 export class FakeFileService implements FileService {
@@ -20,6 +21,10 @@ export class FakeFileService implements FileService {
 
   async getByteCount(uri: string): Promise<number> {
     return (await this.readBytes(uri)).length;
+  }
+
+  async computeHash(bytes: Uint8Array): Promise<string> {
+    return toHex(new Uint8Array(await crypto.subtle.digest('SHA-256', new Uint8Array(bytes))));
   }
 
   async deleteTemporaryFile(uri: string): Promise<void> {

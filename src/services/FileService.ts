@@ -4,6 +4,8 @@ export interface FileService {
   writeTemporaryFile(fileName: string, bytes: Uint8Array): Promise<string>;
   readBytes(uri: string): Promise<Uint8Array>;
   getByteCount(uri: string): Promise<number>;
+  /** Returns the SHA-256 digest of `bytes` in hexadecimal. */
+  computeHash(bytes: Uint8Array): Promise<string>;
   /** Deletes the file and the temporary directory made for it. Does nothing when the file is absent. */
   deleteTemporaryFile(uri: string): Promise<void>;
   /** Deletes every temporary file, including those that the picker and print libraries leave behind. */

@@ -1,0 +1,29 @@
+export const MAX_PDF_MEGABYTES = 20;
+export const MAX_PDF_BYTE_COUNT = MAX_PDF_MEGABYTES * 1024 * 1024;
+export const MAX_PDF_PAGE_COUNT = 200;
+
+export type PdfRefusal =
+  'tooLarge' | 'tooManyPages' | 'protected' | 'empty' | 'notPdf' | 'truncated' | 'damaged';
+
+// Readers accept other data before the header and after the trailer.
+const HEADER_SEARCH_BYTE_COUNT = 1024;
+const TRAILER_SEARCH_BYTE_COUNT = 16 * 1024;
+
+function hasTrailer(bytes: Uint8Array): boolean {
+  const tail = String.fromCharCode(...bytes.subarray(-TRAILER_SEARCH_BYTE_COUNT));
+  const trailerOffset = Math.max(...['trailer', 'startxref', '%%EOF'].map((word) => tail.lastIndexOf(word)));
+  // A linearized or updated file also has a trailer in the middle, which objects follow.
+  return trailerOffset !== -1 && !/\d+ \d+ obj/.test(tail.slice(trailerOffset));
+}
+
+/** The checks that need no parser. pdf.js would open some truncated files and omit their missing text. */
+export function checkPdfBytes(bytes: Uint8Array): PdfRefusal | null {
+  if (bytes.length === 0) return 'empty';
+  if (bytes.length > MAX_PDF_BYTE_COUNT) return 'tooLarge';
+  if (!String.fromCharCode(...bytes.subarray(0, HEADER_SEARCH_BYTE_COUNT)).includes('%PDF-')) return 'notPdf';
+  return hasTrailer(bytes) ? null : 'truncated';
+}
+
+export function hasText(pageText: string): boolean {
+  return pageText.trim() !== '';
+}

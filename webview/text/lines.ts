@@ -1,0 +1,84 @@
+import { attachAccent } from './characters';
+import type { Fragment } from './fragments';
+
+export interface Line {
+  fragments: Fragment[];
+  left: number;
+  right: number;
+  /** The baseline and size of the largest fragment, so that a superscript does not move the line. */
+  baseline: number;
+  fontSize: number;
+}
+
+// Narrower than the gutter between two columns.
+const MAX_WORD_GAP_EM = 0.6;
+const OVERPRINT_OFFSET_EM = 0.1;
+
+export function createLine(fragment: Fragment): Line {
+  const { left, right, baseline, fontSize } = fragment;
+  return { fragments: [fragment], left, right, baseline, fontSize };
+}
+
+export function addFragment(line: Line, fragment: Fragment): void {
+  // Some programs make text bold by drawing it twice.
+  const isOverprint = line.fragments.some(
+    ({ text, left }) =>
+      text === fragment.text && Math.abs(left - fragment.left) < OVERPRINT_OFFSET_EM * fragment.fontSize,
+  );
+  if (isOverprint) return;
+  line.fragments.push(fragment);
+  line.left = Math.min(line.left, fragment.left);
+  line.right = Math.max(line.right, fragment.right);
+  if (fragment.fontSize > line.fontSize) {
+    line.baseline = fragment.baseline;
+    line.fontSize = fragment.fontSize;
+  }
+}
+
+function shareBaseline(first: Fragment | Line, second: Fragment | Line): boolean {
+  const tolerance = Math.min(first.fontSize, second.fontSize, Math.max(first.fontSize, second.fontSize) / 2);
+  return Math.abs(first.baseline - second.baseline) <= tolerance;
+}
+
+/** Negative when the two overlap. */
+export function getHorizontalGap(
+  first: { left: number; right: number },
+  second: { left: number; right: number },
+): number {
+  return Math.max(first.left, second.left) - Math.min(first.right, second.right);
+}
+
+/** A table is drawn row by row and a column top to bottom, so drawing order tells cells from columns. */
+function groupConsecutiveFragments(fragments: readonly Fragment[]): Line[] {
+  const lines: Line[] = [];
+  fragments.forEach((fragment, index) => {
+    const line = lines.at(-1);
+    const previous = fragments[index - 1];
+    if (line && previous && (shareBaseline(previous, fragment) || shareBaseline(line, fragment))) {
+      attachAccent(previous, fragment);
+      addFragment(line, fragment);
+    } else {
+      lines.push(createLine(fragment));
+    }
+  });
+  return lines;
+}
+
+function areParts(first: Line, second: Line): boolean {
+  const fontSize = Math.min(first.fontSize, second.fontSize);
+  return (
+    Math.abs(first.baseline - second.baseline) < fontSize / 4 &&
+    getHorizontalGap(first, second) < MAX_WORD_GAP_EM * fontSize
+  );
+}
+
+/** Returns lines in drawing order. A part that is drawn later, such as a word in another font, joins its line. */
+export function createLines(fragments: readonly Fragment[]): Line[] {
+  const lines: Line[] = [];
+  for (const part of groupConsecutiveFragments(fragments)) {
+    const line = lines.find((candidate) => areParts(candidate, part));
+    if (line) part.fragments.forEach((fragment) => addFragment(line, fragment));
+    else lines.push(part);
+  }
+  return lines;
+}
