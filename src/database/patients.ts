@@ -31,6 +31,10 @@ export async function findNamesake(
   return others.find((other) => normalizeSearchText(other.fullName) === normalizedName) ?? null;
 }
 
+export function listPatientSearchTexts({ fullName, preferredName, notes }: PatientFields): (string | null)[] {
+  return [fullName, preferredName, notes];
+}
+
 /** Inserts or updates by id, so that repeating a save makes one patient. */
 export function savePatient(
   database: Database,
@@ -45,11 +49,11 @@ export function savePatient(
       .values({ ...columns, id, createdAt: now })
       .onConflict((conflict) => conflict.column('id').doUpdateSet(columns))
       .execute();
-    await replaceSearchEntry(transaction, { sourceType: 'patient', sourceId: id, patientId: id }, [
-      fields.fullName,
-      fields.preferredName,
-      fields.notes,
-    ]);
+    await replaceSearchEntry(
+      transaction,
+      { sourceType: 'patient', sourceId: id, patientId: id },
+      listPatientSearchTexts(fields),
+    );
   });
 }
 

@@ -5,6 +5,8 @@ import { createExcerpt } from '../domain/searchText';
 import type { Database, SearchSourceType } from './Database';
 import { matchSearchEntry } from './search';
 
+/** The number of excerpts that a search result shows at first. */
+export const INITIAL_MATCH_LIMIT = 2;
 export const GENERAL_NOTES_LABEL = 'General notes';
 
 interface MatchingEntry {

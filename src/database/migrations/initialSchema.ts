@@ -67,7 +67,7 @@ export const INITIAL_SCHEMA_STATEMENTS: readonly string[] = [
   `CREATE INDEX sessions_by_series ON sessions (seriesId, startsAt) WHERE seriesId IS NOT NULL`,
   `CREATE INDEX sessions_scheduled ON sessions (startsAt) WHERE status = 'scheduled'`,
   `CREATE INDEX sessions_without_notes ON sessions (patientId, id) WHERE status = 'done' AND notes = ''`,
-  `CREATE INDEX sessions_unpaid ON sessions (patientId, startsAt) WHERE feeCents > 0 AND isPaid = 0`,
+  `CREATE INDEX sessions_unpaid ON sessions (patientId, startsAt, status, feeCents, isPaid) WHERE feeCents > 0 AND isPaid = 0`,
   `CREATE INDEX sessions_with_event ON sessions (startsAt) WHERE calendarEventId IS NOT NULL`,
   `CREATE INDEX sessions_by_event ON sessions (calendarEventId) WHERE calendarEventId IS NOT NULL`,
   // Lets calendar sync find an edited session of any date without reading the whole history.

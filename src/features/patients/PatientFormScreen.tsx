@@ -26,8 +26,8 @@ import { RestoredDraftBanner } from '../forms/DraftIndicators';
 import { useDraftForm } from '../forms/useDraftForm';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
 import { useOfferToCancelFutureSessions } from '../sessions/useOfferToCancelFutureSessions';
-import { useDatabase } from '../storage/StorageContext';
 import { useDatabaseQuery } from '../storage/useDatabaseQuery';
+import { useRead } from '../storage/useRead';
 import { PatientFormFields } from './PatientFormFields';
 import { useDeletePatient } from './useDeletePatient';
 
@@ -42,7 +42,7 @@ function createDraftKey(patientId: string | undefined): DraftKey {
 
 function PatientForm({ patient, draft }: PatientFormProps): ReactNode {
   const navigation = useNavigation();
-  const database = useDatabase();
+  const executeRead = useRead();
   const { clock, random } = useServices();
   const { locale } = useFormatter();
   const dialogs = useDialogs();
@@ -62,8 +62,12 @@ function PatientForm({ patient, draft }: PatientFormProps): ReactNode {
   useLeaveGuard(writer);
 
   async function confirmName(fullName: string): Promise<boolean> {
-    const namesake =
-      fullName === patient?.fullName ? null : await findNamesake(database, { id: patientId, fullName });
+    if (fullName === patient?.fullName) return true;
+    const result = await executeRead(async (database) => ({
+      namesake: await findNamesake(database, { id: patientId, fullName }),
+    }));
+    if (!result) return false;
+    const { namesake } = result;
     if (!namesake) return true;
     return dialogs.askConfirmation({
       title: 'This name is already in use',

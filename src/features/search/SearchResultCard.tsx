@@ -3,7 +3,7 @@ import { useRecyclingState } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PatientSummary } from '../../database/patientSummaries';
-import { listPatientMatches } from '../../database/searchMatches';
+import { INITIAL_MATCH_LIMIT, listPatientMatches } from '../../database/searchMatches';
 import { formatCount } from '../../domain/text';
 import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
@@ -13,7 +13,6 @@ import { SPACING } from '../../ui/theme/tokens';
 import { useDatabaseQuery } from '../storage/useDatabaseQuery';
 import { SearchMatchRow } from './SearchMatchRow';
 
-export const INITIAL_MATCH_LIMIT = 2;
 const MATCH_PAGE_SIZE = 10;
 
 /** Loads its own excerpts, so that only visible results pay for them. */

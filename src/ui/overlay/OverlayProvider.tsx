@@ -27,11 +27,12 @@ interface Overlay {
 const OverlayContext = createContext<PresentOverlay | null>(null);
 OverlayContext.displayName = 'OverlayContext';
 
-function OverlayLayer({ overlay }: { overlay: Overlay }): ReactNode {
+/** A covered overlay stays mounted, so that a sheet keeps its fields while a date picker or dialog is above it. */
+function OverlayLayer({ overlay, isCovered }: { overlay: Overlay; isCovered: boolean }): ReactNode {
   useBackButton(overlay.dismiss);
   return (
     <View onAccessibilityEscape={overlay.dismiss} style={StyleSheet.absoluteFill}>
-      {overlay.content}
+      <InertLayer isInert={isCovered}>{overlay.content}</InertLayer>
     </View>
   );
 }
@@ -65,11 +66,13 @@ export function OverlayProvider({
     if (isSuspended) dismissAll();
   }, [isSuspended]);
 
-  const visibleOverlay = isSuspended ? undefined : overlays.at(-1);
+  const visibleOverlays = isSuspended ? [] : overlays;
   return (
     <OverlayContext value={presentOverlay}>
-      <InertLayer isInert={visibleOverlay !== undefined}>{children}</InertLayer>
-      {visibleOverlay && <OverlayLayer key={visibleOverlay.id} overlay={visibleOverlay} />}
+      <InertLayer isInert={visibleOverlays.length > 0}>{children}</InertLayer>
+      {visibleOverlays.map((overlay) => (
+        <OverlayLayer key={overlay.id} overlay={overlay} isCovered={overlay !== visibleOverlays.at(-1)} />
+      ))}
     </OverlayContext>
   );
 }
