@@ -1,0 +1,45 @@
+import type { CalendarDate } from '../calendarDate';
+import { inferDateOrder, isAmbiguous, parseDateCell, type DateCell, type DateOrder } from './dateCell';
+
+/** A value of the file that only the user can interpret. */
+export interface DateQuestion {
+  text: string;
+  readings: Record<DateOrder, CalendarDate | null>;
+}
+
+export type DateResult =
+  | { status: 'valid'; date: CalendarDate | null }
+  | { status: 'incomplete' | 'ambiguous' | 'invalid' };
+
+export interface DateColumn {
+  /** One for each input text. */
+  results: DateResult[];
+  /** Set when the column's own values do not settle the order, also after the user has answered. */
+  question: DateQuestion | null;
+}
+
+function resolveCell(cell: DateCell, order: DateOrder | null): DateResult {
+  if (cell.kind === 'empty') return { status: 'valid', date: null };
+  if (cell.kind === 'incomplete') return { status: 'incomplete' };
+  if (order === null && isAmbiguous(cell)) return { status: 'ambiguous' };
+  const date = order ? cell.readings[order] : (cell.readings['day-first'] ?? cell.readings['month-first']);
+  return date === null ? { status: 'invalid' } : { status: 'valid', date };
+}
+
+/** Uses `chosenOrder` only when the values leave the order open. */
+export function readDateColumn(
+  texts: readonly string[],
+  latestDate: CalendarDate,
+  chosenOrder: DateOrder | null,
+): DateColumn {
+  const cells = texts.map((text) => parseDateCell(text, latestDate));
+  const inferredOrder = inferDateOrder(cells);
+  const questionIndex = inferredOrder === null ? cells.findIndex(isAmbiguous) : -1;
+  const questionCell = cells[questionIndex];
+  const question =
+    questionCell?.kind === 'complete'
+      ? { text: texts[questionIndex] ?? '', readings: questionCell.readings }
+      : null;
+  const order = question ? chosenOrder : inferredOrder;
+  return { results: cells.map((cell) => resolveCell(cell, order)), question };
+}
