@@ -86,6 +86,25 @@ export function formatTotalChange(totalChange: number): string {
   return `${Math.abs(totalChange)} ${totalChange < 0 ? 'lower' : 'higher'}`;
 }
 
+/** The text alternative of a chart. */
+export function describeScoreSeries(
+  { scale, scores, firstScore, latestScore, totalChange }: ScoreSeries,
+  formatDate: (date: CalendarDate) => string,
+): string {
+  function describeScore({ total, scoreDate }: Score): string {
+    return `${total}, ${getScoreBand(scale, total).label.toLowerCase()}, on ${formatDate(scoreDate)}`;
+  }
+
+  if (totalChange === null) return `${scale} chart with one score: ${describeScore(latestScore)}.`;
+  const totals = scores.map((score) => score.total);
+  return [
+    `${scale} chart with ${scores.length} scores, ranging from ${Math.min(...totals)} to ${Math.max(...totals)}.`,
+    `First: ${describeScore(firstScore)}.`,
+    `Latest: ${describeScore(latestScore)}.`,
+    `${formatTotalChange(totalChange)} since the first.`,
+  ].join(' ');
+}
+
 /** Returns null when `text` is not a whole number within the range of `scale`. */
 export function parseScoreTotal(scale: ScoreScale, text: string): number | null {
   const isValid = /^\d+$/.test(text.trim()) && Number(text) <= SCALE_DEFINITIONS[scale].maxTotal;
