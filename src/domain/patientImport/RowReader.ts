@@ -11,6 +11,7 @@ import {
 } from './cellValues';
 import { listColumnIndexes, type ColumnMapping, type ImportField } from './columnMapping';
 import type { SpreadsheetRow } from './spreadsheet';
+import { quoteValue } from './truncateText';
 
 const SCIENTIFIC_NOTATION = /^\d(?:[.,]\d+)?E\+\d+$/i;
 
@@ -28,7 +29,9 @@ export class RowReader {
 
   /** Returns the value of the field's most preferred column that has one. */
   readFirst(field: ImportField): string {
-    const texts = listColumnIndexes(this.mapping, field).map((index) => cleanCell(this.row.cells[index] ?? ''));
+    const texts = listColumnIndexes(this.mapping, field).map((index) =>
+      cleanCell(this.row.cells[index] ?? ''),
+    );
     return texts.find((text) => text !== '') ?? '';
   }
 
@@ -85,10 +88,4 @@ export class RowReader {
     if (status === null) this.warnings.push(`The status ${quoteValue(text)} is imported as active.`);
     return status ?? 'active';
   }
-}
-
-const MAX_QUOTED_LENGTH = 40;
-
-export function quoteValue(text: string): string {
-  return `“${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}”`;
 }

@@ -3,14 +3,16 @@ import { cleanLine } from '../text';
 import { createPhraseTest } from './words';
 
 // The leading comma adds the empty phrase, which matches a cell of only punctuation, such as "-" or "?".
-const isPlaceholder = createPhraseTest(`, n/a, n/d, s/n, null, nil, nan, none, unknown, not provided, tbd, no email,
+const isPlaceholder =
+  createPhraseTest(`, n/a, n/d, s/n, null, nil, nan, none, unknown, not provided, tbd, no email,
   nao informado, nao tem, nao possui, sem, sem email, nenhum, no tiene, ninguno, desconocido, sin datos, sin correo`);
 
 const isYes = createPhraseTest('yes, y, true, 1, x, sim, s, verdadeiro, si, verdadero');
 const isNo = createPhraseTest('no, n, false, 0, nao, falso');
 const isActive = createPhraseTest(`active, current, ongoing, open, new, in treatment, ativo, ativa, ativo(a),
   em atendimento, em andamento, em tratamento, activo, activa, activo/a, en tratamiento, en curso, vigente`);
-const isArchived = createPhraseTest(`archived, inactive, not active, discharged, closed, former, ended, terminated,
+const isArchived =
+  createPhraseTest(`archived, inactive, not active, discharged, closed, former, ended, terminated,
   completed, deceased, inativo, inativa, inativo(a), arquivado, arquivada, encerrado, encerrada, desligado, desligada,
   desistente, finalizado, finalizada, inactivo, inactiva, inactivo/a, archivado, archivada, baja, de baja, cerrado,
   alta, de alta`);

@@ -12,6 +12,8 @@ export type DateCell =
   /** The date under each order, or null where that reading does not exist. A month name gives equal readings. */
   | { kind: 'complete'; readings: Record<DateOrder, CalendarDate | null> };
 
+export type AmbiguousDateCell = { kind: 'complete'; readings: Record<DateOrder, CalendarDate> };
+
 const MIN_YEAR = 1900;
 // Apple Contacts stores this year for a birthday without one.
 const APPLE_MISSING_YEAR = '1604';
@@ -102,7 +104,7 @@ export function parseDateCell(text: string, latestDate: CalendarDate): DateCell 
 }
 
 /** True when the cell is a different real date under each order. */
-export function isAmbiguous(cell: DateCell): boolean {
+export function isAmbiguous(cell: DateCell): cell is AmbiguousDateCell {
   if (cell.kind !== 'complete') return false;
   const { 'day-first': dayFirstDate, 'month-first': monthFirstDate } = cell.readings;
   return dayFirstDate !== null && monthFirstDate !== null && dayFirstDate !== monthFirstDate;

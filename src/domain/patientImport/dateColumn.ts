@@ -4,12 +4,11 @@ import { inferDateOrder, isAmbiguous, parseDateCell, type DateCell, type DateOrd
 /** A value of the file that only the user can interpret. */
 export interface DateQuestion {
   text: string;
-  readings: Record<DateOrder, CalendarDate | null>;
+  readings: Record<DateOrder, CalendarDate>;
 }
 
 export type DateResult =
-  | { status: 'valid'; date: CalendarDate | null }
-  | { status: 'incomplete' | 'ambiguous' | 'invalid' };
+  { status: 'valid'; date: CalendarDate | null } | { status: 'incomplete' | 'ambiguous' | 'invalid' };
 
 export interface DateColumn {
   /** One for each input text. */
@@ -34,12 +33,10 @@ export function readDateColumn(
 ): DateColumn {
   const cells = texts.map((text) => parseDateCell(text, latestDate));
   const inferredOrder = inferDateOrder(cells);
-  const questionIndex = inferredOrder === null ? cells.findIndex(isAmbiguous) : -1;
-  const questionCell = cells[questionIndex];
-  const question =
-    questionCell?.kind === 'complete'
-      ? { text: texts[questionIndex] ?? '', readings: questionCell.readings }
-      : null;
+  const questionCell = inferredOrder === null ? cells.find(isAmbiguous) : undefined;
+  const question = questionCell
+    ? { text: texts[cells.indexOf(questionCell)] ?? '', readings: questionCell.readings }
+    : null;
   const order = question ? chosenOrder : inferredOrder;
   return { results: cells.map((cell) => resolveCell(cell, order)), question };
 }

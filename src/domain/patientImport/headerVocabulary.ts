@@ -34,7 +34,8 @@ export const FIELD_VOCABULARIES: Record<ImportField, FieldVocabulary> = {
     modifiers: 'legal',
   },
   middleName: {
-    phrases: 'middle name, middlename, middle, middle initial, additional name, nome meio, segundo nome, segundo nombre',
+    phrases:
+      'middle name, middlename, middle, middle initial, additional name, nome meio, segundo nome, segundo nombre',
     modifiers: 'legal',
   },
   lastName: {

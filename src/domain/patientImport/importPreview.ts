@@ -16,6 +16,8 @@ export interface ImportPreview {
   invalidRows: InvalidRow[];
 }
 
+export type PreviewRowData = ValidRow | DuplicateRow | InvalidRow;
+
 export type ExistingPatient = Pick<PatientFields, 'fullName' | 'birthDate' | 'status'>;
 
 /** Sorts rows into those to import, those that repeat a patient or an earlier row, and invalid ones. */

@@ -5,8 +5,9 @@ import { IMPORT_FIELD_LABELS, type ColumnMapping, type ImportField } from './col
 import type { DateOrder } from './dateCell';
 import { readDateColumn, type DateQuestion } from './dateColumn';
 import { isLayoutRow, isRemarkRow } from './rowKind';
-import { quoteValue, RowReader } from './RowReader';
+import { RowReader } from './RowReader';
 import type { Spreadsheet, SpreadsheetRow } from './spreadsheet';
+import { quoteValue } from './truncateText';
 
 // A start date can lie ahead, so a two-digit year in the next twelve months stays in this century.
 const FUTURE_START_DAY_COUNT = 366;
@@ -75,7 +76,11 @@ export function parsePatientRows(
   const listTexts = (field: DateField): string[] => readers.map((reader) => reader.readFirst(field));
   const dateColumns = {
     birthDate: readDateColumn(listTexts('birthDate'), today, dateOrder),
-    startDate: readDateColumn(listTexts('startDate'), addCalendarDays(today, FUTURE_START_DAY_COUNT), dateOrder),
+    startDate: readDateColumn(
+      listTexts('startDate'),
+      addCalendarDays(today, FUTURE_START_DAY_COUNT),
+      dateOrder,
+    ),
   };
 
   function parseRow(reader: RowReader, rowIndex: number): ValidRow | InvalidRow {
@@ -104,10 +109,13 @@ export function parsePatientRows(
       birthDate: readDate('birthDate'),
       startDate: readDate('startDate') ?? today,
     });
-    if (result.success && errors.length === 0) return { status: 'valid', rowNumber, fields: result.data, warnings };
+    if (result.success && errors.length === 0)
+      return { status: 'valid', rowNumber, fields: result.data, warnings };
     for (const { path, message } of result.error?.issues ?? []) {
       const field = path[0] as ImportField;
-      errors.push(createFieldError(field, field === 'fullName' ? fullName : reader.readFirst(field), message));
+      errors.push(
+        createFieldError(field, field === 'fullName' ? fullName : reader.readFirst(field), message),
+      );
     }
     return { status: 'invalid', rowNumber, fullName, errors };
   }

@@ -29,7 +29,8 @@ const REFUSALS = {
   },
   contactCard: {
     title: 'This is a contact card file',
-    message: 'Import the cards into Google Contacts or Outlook, export them from there as CSV, then choose that file.',
+    message:
+      'Import the cards into Google Contacts or Outlook, export them from there as CSV, then choose that file.',
   },
   notCsv: {
     title: 'This isn’t a readable CSV file',

@@ -31,8 +31,7 @@ export interface FileRefusal {
 }
 
 export type SpreadsheetResult =
-  | { status: 'read'; spreadsheet: Spreadsheet }
-  | { status: 'refused'; refusal: FileRefusal };
+  { status: 'read'; spreadsheet: Spreadsheet } | { status: 'refused'; refusal: FileRefusal };
 
 export const FILE_TOO_LARGE: FileRefusal = {
   title: 'This file is too large',

@@ -1,11 +1,7 @@
-// SEAM: replaced by its feature.
 import type { PatientImportRoutes } from '../../navigation/routes/PatientImportRoutes';
 import type { ScreenMap } from '../../navigation/routes/RootRoutes';
+import { PatientImportScreen } from './PatientImportScreen';
 
 export const PATIENT_IMPORT_SCREENS: ScreenMap<PatientImportRoutes> = {
-  PatientImport: {
-    component: function Seam() {
-      return null;
-    },
-  },
+  PatientImport: { component: PatientImportScreen, isFlow: true },
 };
