@@ -1,11 +1,7 @@
-// SEAM: replaced by its feature.
 import type { FeeRoutes } from '../../navigation/routes/FeeRoutes';
 import type { ScreenMap } from '../../navigation/routes/RootRoutes';
+import { UnpaidSessionsScreen } from './UnpaidSessionsScreen';
 
 export const FEE_SCREENS: ScreenMap<FeeRoutes> = {
-  UnpaidSessions: {
-    component: function Seam() {
-      return null;
-    },
-  },
+  UnpaidSessions: { component: UnpaidSessionsScreen },
 };

@@ -20,10 +20,10 @@ export function SessionEditorScreen({ navigation, route }: ScreenProps<'SessionE
 
   // A failed reload keeps `data`, and with it the form and its text.
   if (!query.data) return <QueryFallbackScreen query={query} onBack={navigation.goBack} />;
-  // Accepting a record saves the session from another screen; the key then restarts the form from the saved row.
+  // Accepting a record or moving the session changes its row; the key then restarts the form from that row.
   return (
     <SessionEditor
-      key={query.data.session?.updatedAt}
+      key={`${query.data.patient.id}:${query.data.session?.updatedAt}`}
       source={query.data}
       initialStartsAt={startsAt}
       focusesNotes={focusesNotes}

@@ -1,12 +1,12 @@
 import type { Database } from '../../database/Database';
 import { deleteDraft } from '../../database/drafts';
-import { saveSession } from '../../database/sessions';
 import { sessionSchema, toSessionFormValues } from '../../domain/session';
+import { saveSubmission } from './saveSubmission';
 import { loadSessionFormSource } from './sessionForm';
 
 /**
  * Saves what the session editor holds, from its draft, in the caller's transaction.
- * The editor validates and stores that draft before it opens a screen that calls this.
+ * The editor validates that draft, and stores its answers in it, before it opens a screen that calls this.
  */
 export async function commitPendingSession(
   transaction: Database,
@@ -15,7 +15,8 @@ export async function commitPendingSession(
 ): Promise<void> {
   const { session, patient, draft, draftKey } = await loadSessionFormSource(transaction, ids);
   if (session && !draft) return;
-  const fields = sessionSchema.parse({ ...(session && toSessionFormValues(session, '.')), ...draft });
-  await saveSession(transaction, { id: ids.sessionId, patientId: patient.id }, fields, now);
+  const savedValues = session && toSessionFormValues(session, '.', patient.feeCents);
+  const submission = sessionSchema.parse({ ...savedValues, ...draft });
+  await saveSubmission(transaction, { id: ids.sessionId, patientId: patient.id }, submission, now);
   await deleteDraft(transaction, draftKey);
 }

@@ -5,9 +5,9 @@ import { getPatient } from '../../database/patients';
 import { findSession } from '../../database/sessions';
 import { SESSION_FORM_NAME, type DraftKey } from '../../domain/draft';
 import type { Patient } from '../../domain/patient';
-import type { Session, SessionFields, SessionFormValues } from '../../domain/session';
+import type { Session, SessionFormValues, SessionSubmission } from '../../domain/session';
 
-export type SessionForm = UseFormReturn<SessionFormValues, unknown, SessionFields>;
+export type SessionForm = UseFormReturn<SessionFormValues, unknown, SessionSubmission>;
 
 export interface SessionFormSource {
   sessionId: string;
