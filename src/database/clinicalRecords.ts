@@ -1,5 +1,6 @@
 import type { ClinicalRecord, RecordSections } from '../domain/clinicalRecord';
 import { runInTransaction, type ClinicalRecordRow, type Database } from './Database';
+import { runDeletion } from './maintenance';
 import { replaceSearchEntry } from './searchEntries';
 
 export function parseClinicalRecordRow(row: ClinicalRecordRow): ClinicalRecord {
@@ -26,4 +27,38 @@ export function saveClinicalRecord(database: Database, record: ClinicalRecord): 
       Object.values(record.sections),
     );
   });
+}
+
+export async function findClinicalRecord(database: Database, recordId: string): Promise<ClinicalRecord | null> {
+  const row = await database
+    .selectFrom('clinical_records')
+    .selectAll()
+    .where('id', '=', recordId)
+    .executeTakeFirst();
+  return row ? parseClinicalRecordRow(row) : null;
+}
+
+/** Returns the newest first. */
+export async function listSessionRecords(
+  database: Database,
+  sessionId: string,
+): Promise<(ClinicalRecord & { hasDraft: boolean })[]> {
+  const rows = await database
+    .selectFrom('clinical_records')
+    .selectAll()
+    .select(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('drafts').select('subjectId').whereRef('subjectId', '=', 'clinical_records.id'),
+      ).as('hasDraft'),
+    )
+    .where('sessionId', '=', sessionId)
+    .orderBy('generatedAt', 'desc')
+    .execute();
+  return rows.map((row) => ({ ...parseClinicalRecordRow(row), hasDraft: Boolean(row.hasDraft) }));
+}
+
+export function deleteClinicalRecord(database: Database, recordId: string): Promise<void> {
+  return runDeletion(database, (transaction) =>
+    transaction.deleteFrom('clinical_records').where('id', '=', recordId).execute(),
+  );
 }

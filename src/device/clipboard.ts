@@ -3,6 +3,6 @@ import type { ClipboardService } from '../services/ClipboardService';
 
 export const clipboard: ClipboardService = {
   async copyText(text) {
-    await setStringAsync(text);
+    if (!(await setStringAsync(text))) throw new Error('setStringAsync resolved false');
   },
 };

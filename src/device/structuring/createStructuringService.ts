@@ -1,4 +1,7 @@
-// SEAM: replaced by its feature.
-export function createStructuringService(): object {
-  return {};
-}
+import { fetch } from 'expo/fetch';
+import type { StructuringServiceFactory } from '../../services/StructuringService';
+import { createHttpStructuringService } from './createHttpStructuringService';
+
+// React Native's own fetch cannot refuse a redirect.
+export const createStructuringService: StructuringServiceFactory = (connection) =>
+  createHttpStructuringService(connection, { fetch });
