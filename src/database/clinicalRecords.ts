@@ -29,7 +29,10 @@ export function saveClinicalRecord(database: Database, record: ClinicalRecord): 
   });
 }
 
-export async function findClinicalRecord(database: Database, recordId: string): Promise<ClinicalRecord | null> {
+export async function findClinicalRecord(
+  database: Database,
+  recordId: string,
+): Promise<ClinicalRecord | null> {
   const row = await database
     .selectFrom('clinical_records')
     .selectAll()
@@ -47,9 +50,9 @@ export async function listSessionRecords(
     .selectFrom('clinical_records')
     .selectAll()
     .select(({ exists, selectFrom }) =>
-      exists(
-        selectFrom('drafts').select('subjectId').whereRef('subjectId', '=', 'clinical_records.id'),
-      ).as('hasDraft'),
+      exists(selectFrom('drafts').select('subjectId').whereRef('subjectId', '=', 'clinical_records.id')).as(
+        'hasDraft',
+      ),
     )
     .where('sessionId', '=', sessionId)
     .orderBy('generatedAt', 'desc')

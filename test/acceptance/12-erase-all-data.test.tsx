@@ -1,6 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
 import { fillField, openTab, pressButton } from '../actions';
+import { renderAppWithAi } from '../aiActions';
 import { addPatient } from '../builders';
 import { renderApp } from '../renderApp';
 
@@ -46,6 +47,18 @@ it('deletes the AI key', async () => {
   await eraseAllData();
 
   expect(await services.secureStore.getItem('aiKey')).toBeNull();
+});
+
+it('leaves the AI key field blank', async () => {
+  await renderAppWithAi();
+  await eraseAllData();
+
+  await openTab('Settings');
+  await pressButton(/^AI structuring/);
+
+  expect(await screen.findByLabelText('AI key')).toHaveDisplayValue('');
+  expect(screen.getByLabelText('AI key')).not.toHaveProp('placeholder');
+  expect(screen.queryByRole('button', { name: 'Remove key' })).toBeNull();
 });
 
 it('deletes temporary files', async () => {

@@ -43,7 +43,11 @@ export function createAiSection({ structuring }: Fakes): PanelSection {
     controls: [
       createSelect('AI reply', REPLIES, (createReply) => (structuring.createReply = createReply)),
       createSelect('AI failure', FAILURES, (failure) => (structuring.failure = failure)),
-      { kind: 'checkbox', label: 'AI replies wait', onChange: (areHeld) => structuring.setRepliesHeld(areHeld) },
+      {
+        kind: 'checkbox',
+        label: 'AI replies wait',
+        onChange: (areHeld) => structuring.setRepliesHeld(areHeld),
+      },
     ],
   };
 }

@@ -57,7 +57,9 @@ async function fetchWithTimeout(
 ): Promise<JsonResponse> {
   const controller = new AbortController();
   // On Android, expo/fetch never settles `text()` after an abort or a lost connection.
-  const abortRejection = new Promise<never>((_resolve, reject) => controller.signal.addEventListener('abort', reject));
+  const abortRejection = new Promise<never>((_resolve, reject) =>
+    controller.signal.addEventListener('abort', reject),
+  );
   const abortRequest = (): void => controller.abort();
   const timer = setTimeout(abortRequest, timeoutMs);
   signal.addEventListener('abort', abortRequest);

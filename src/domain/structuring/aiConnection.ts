@@ -53,10 +53,7 @@ export function findAiEndpoint({
 
 /** An empty `apiKey` keeps the stored key. Its prefix and length are the provider's to judge. */
 export const aiConnectionSchema: z.ZodType<AiConnection, AiConnectionFormValues> = z.object({
-  provider: z
-    .enum(AI_PROVIDERS)
-    .nullable()
-    .pipe(z.enum(AI_PROVIDERS, 'Choose a provider.')),
+  provider: z.enum(AI_PROVIDERS).nullable().pipe(z.enum(AI_PROVIDERS, 'Choose a provider.')),
   baseUrl: z
     .string()
     .trim()

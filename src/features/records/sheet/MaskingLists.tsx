@@ -1,0 +1,94 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { maskCandidate, undoReplacement } from '../../../domain/masking/editMasking';
+import type { MaskingResult } from '../../../domain/masking/maskingResult';
+import { PATIENT_PLACEHOLDER } from '../../../domain/masking/placeholders';
+import { Badge } from '../../../ui/Badge';
+import { Button } from '../../../ui/Button';
+import { CardGroup, SectionTitle } from '../../../ui/Card';
+import { Chip } from '../../../ui/Chip';
+import { Row } from '../../../ui/Layout';
+import { ListRow } from '../../../ui/ListRow';
+import { SPACING } from '../../../ui/theme/tokens';
+import type { SheetForm } from './sheetForm';
+
+/** Lists each placeholder that is still in the text, with every spelling that it replaced. */
+function listHiddenItems({
+  maskedText,
+  replacements,
+}: MaskingResult): { placeholder: string; title: string }[] {
+  const placeholders = [...new Set(replacements.map(({ placeholder }) => placeholder))];
+  return placeholders
+    .filter((placeholder) => maskedText.includes(placeholder))
+    .map((placeholder) => {
+      const originalTexts = replacements.flatMap((replacement) =>
+        replacement.placeholder === placeholder ? replacement.originalText : [],
+      );
+      return { placeholder, title: [...new Set(originalTexts)].join(', ') };
+    });
+}
+
+/** What could still be hidden, and what was. */
+export function MaskingLists({ sheetForm: { form, updateMasking } }: { sheetForm: SheetForm }): ReactNode {
+  const [maskedText, replacements, candidates] = useWatch({
+    control: form.control,
+    name: ['maskedText', 'replacements', 'candidates'],
+  });
+  const masking = { maskedText, replacements, candidates };
+  const remainingCandidates = candidates.filter(({ text }) => maskedText.includes(text));
+  const hiddenItems = listHiddenItems(masking);
+  return (
+    <>
+      {remainingCandidates.length > 0 && (
+        <>
+          <SectionTitle>Hide these too?</SectionTitle>
+          <Row isWrapping>
+            {remainingCandidates.map((candidate) => (
+              <Chip
+                key={candidate.text}
+                label={candidate.text}
+                accessibilityLabel={`Hide ${candidate.text}`}
+                tone="warning"
+                trailingIcon={EyeOff}
+                onPress={() => updateMasking(maskCandidate(masking, candidate))}
+              />
+            ))}
+          </Row>
+        </>
+      )}
+      {hiddenItems.length > 0 && (
+        <>
+          <SectionTitle>Hidden for you</SectionTitle>
+          <CardGroup>
+            {hiddenItems.map(({ placeholder, title }) => (
+              <ListRow
+                key={placeholder}
+                title={title}
+                value={<Badge label={placeholder} tone="primary" />}
+                trailing={
+                  placeholder !== PATIENT_PLACEHOLDER && (
+                    <Button
+                      label="Undo"
+                      accessibilityLabel={`Undo ${placeholder}`}
+                      variant="plain"
+                      isCompact
+                      style={styles.undo}
+                      onPress={() => updateMasking(undoReplacement(masking, placeholder))}
+                    />
+                  )
+                }
+              />
+            ))}
+          </CardGroup>
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Keeps a row with this button as tall as a row without it.
+  undo: { marginVertical: -SPACING.sm },
+});

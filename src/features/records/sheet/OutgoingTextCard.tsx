@@ -1,0 +1,86 @@
+import Check from 'lucide-react-native/icons/check';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { cleanText, MAX_TEXT_LENGTH } from '../../../domain/structuring/outgoingText';
+import { Card } from '../../../ui/Card';
+import { useFormatter } from '../../../ui/FormatterProvider';
+import { Row } from '../../../ui/Layout';
+import { Text } from '../../../ui/Text';
+import { TextInput } from '../../../ui/TextInput';
+import { Touchable } from '../../../ui/Touchable';
+import { DraftStatusLabel } from '../../forms/DraftIndicators';
+import { useTextInputBinding } from '../../forms/useTextInputBinding';
+import { CardAction } from '../CardAction';
+import { MaskedText } from '../MaskedText';
+import type { SheetForm } from './sheetForm';
+
+interface OutgoingTextCardProps {
+  sheetForm: SheetForm;
+  isEditing: boolean;
+  onEditingChange: (isEditing: boolean) => void;
+}
+
+function OutgoingTextInput({ form }: Pick<SheetForm, 'form'>): ReactNode {
+  const { inputProps } = useTextInputBinding(form.control, 'maskedText', { isMultiline: true });
+  return (
+    <TextInput
+      aria-label="Text to send"
+      placeholder="Type or dictate your notes"
+      autoFocus
+      style={styles.text}
+      {...inputProps}
+    />
+  );
+}
+
+export function OutgoingTextCard({
+  sheetForm,
+  isEditing,
+  onEditingChange,
+}: OutgoingTextCardProps): ReactNode {
+  const { form, writer } = sheetForm;
+  const formatter = useFormatter();
+  const text = useWatch({ control: form.control, name: 'maskedText' });
+  const { length } = cleanText(text);
+  return (
+    <Card>
+      <Row>
+        <Text variant="secondary" weight="semibold" color="textSecondary" style={styles.title}>
+          Only this text leaves your phone
+        </Text>
+        <CardAction
+          label={isEditing ? 'Finish editing' : 'Edit text'}
+          icon={isEditing ? Check : PenLine}
+          onPress={() => onEditingChange(!isEditing)}
+        />
+      </Row>
+      {isEditing ? (
+        <OutgoingTextInput form={form} />
+      ) : (
+        <Touchable onPress={() => onEditingChange(true)} style={styles.text}>
+          <MaskedText text={text} />
+        </Touchable>
+      )}
+      <Row isWrapping>
+        <DraftStatusLabel writer={writer} />
+        <Text
+          variant="caption"
+          color={length > MAX_TEXT_LENGTH ? 'danger' : 'textSecondary'}
+          isTabular
+          style={styles.count}
+        >
+          {length.toLocaleString(formatter.locale.languageTag)} /{' '}
+          {MAX_TEXT_LENGTH.toLocaleString(formatter.locale.languageTag)}
+        </Text>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flex: 1 },
+  text: { minHeight: 144 },
+  count: { marginLeft: 'auto' },
+});

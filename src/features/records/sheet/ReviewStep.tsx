@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactNode } from 'react';
+import { RECORD_TEMPLATES, TEMPLATE_LABELS, type RecordTemplate } from '../../../domain/clinicalRecord';
+import type { Patient } from '../../../domain/patient';
+import { cleanText, prepareOutgoingText } from '../../../domain/structuring/outgoingText';
+import { Banner } from '../../../ui/Banner';
+import { Checkbox } from '../../../ui/Checkbox';
+import { Header } from '../../../ui/Header';
+import { useDialogs } from '../../../ui/overlay/useDialogs';
+import { ScrollScreen } from '../../../ui/Screen';
+import { SegmentedControl } from '../../../ui/SegmentedControl';
+import { useSingleFlight } from '../../../ui/useSingleFlight';
+import { RequestFailureCard } from '../../ai/RequestOutcomeCard';
+import type { AiSetup } from '../../ai/useAiSetup';
+import type { RequestFailure } from '../../ai/useStructuringRequest';
+import { RestoredDraftBanner } from '../../forms/DraftIndicators';
+import { useLeaveGuard } from '../../forms/useLeaveGuard';
+import { MaskingLists } from './MaskingLists';
+import { OutgoingTextCard } from './OutgoingTextCard';
+import { SendFooter } from './SendFooter';
+import type { SheetForm } from './sheetForm';
+
+const TEMPLATE_OPTIONS = RECORD_TEMPLATES.map((value) => ({ value, label: TEMPLATE_LABELS[value] }));
+
+interface ReviewStepProps {
+  patient: Patient;
+  sheetForm: SheetForm;
+  setup: AiSetup;
+  template: RecordTemplate;
+  failure: RequestFailure | null;
+  onTemplateChange: (template: RecordTemplate) => void;
+  /** Null when the session has no unaccepted record. */
+  onOpenUnfinishedRecord: (() => void) | null;
+  onSend: (reviewedText: string) => Promise<void>;
+}
+
+export function ReviewStep(props: ReviewStepProps): ReactNode {
+  const { patient, sheetForm, setup, template, failure, onTemplateChange, onOpenUnfinishedRecord, onSend } =
+    props;
+  const { form, writer, isReviewed, setIsReviewed, updateMasking } = sheetForm;
+  const navigation = useNavigation();
+  const dialogs = useDialogs();
+  const [isEditing, setIsEditing] = useState(() => cleanText(form.getValues('maskedText')) === '');
+  useLeaveGuard(writer);
+
+  const [sendText] = useSingleFlight(async () => {
+    const { text, needsReview } = prepareOutgoingText(form.getValues('maskedText'), patient);
+    if (!needsReview) return onSend(text);
+    setIsEditing(false);
+    updateMasking({ maskedText: text });
+    await dialogs.showMessage({
+      title: 'Nothing was sent',
+      message:
+        'The patient’s name was in the text, and is now hidden. Read the text again, then tick the box.',
+    });
+  });
+
+  const openSettings = (): void => navigation.navigate('AiSettings');
+  return (
+    <ScrollScreen
+      header={<Header title="Structure with AI" backLabel="Cancel" onBack={navigation.goBack} />}
+      footer={
+        <SendFooter sheetForm={sheetForm} setup={setup} onSend={sendText} onOpenSettings={openSettings} />
+      }
+    >
+      {failure && <RequestFailureCard failure={failure} onOpenSettings={openSettings} />}
+      {onOpenUnfinishedRecord && (
+        <Banner
+          tone="info"
+          icon={ClipboardList}
+          message="Open the unfinished record"
+          onPress={onOpenUnfinishedRecord}
+        />
+      )}
+      {sheetForm.isRestored && <RestoredDraftBanner />}
+      {sheetForm.wasDraftStale && (
+        <Banner
+          tone="info"
+          icon={RefreshCw}
+          message="Your notes changed, so this text was made from them again."
+        />
+      )}
+      <SegmentedControl
+        label="Template"
+        options={TEMPLATE_OPTIONS}
+        value={template}
+        onChange={onTemplateChange}
+      />
+      <Banner
+        tone="danger"
+        icon={TriangleAlert}
+        message="Remove names, documents and other identifiers before sending."
+      />
+      <OutgoingTextCard sheetForm={sheetForm} isEditing={isEditing} onEditingChange={setIsEditing} />
+      {!isEditing && <MaskingLists sheetForm={sheetForm} />}
+      <Checkbox label="I removed identifiers" isChecked={isReviewed} onChange={setIsReviewed} />
+    </ScrollScreen>
+  );
+}
