@@ -77,6 +77,7 @@ interface SearchEntryRow {
   sourceId: string;
   /** Set for a page of a document. The document's entry without it holds the file name. */
   pageIndex: number | null;
+  signature: Uint8Array;
   text: string;
 }
 

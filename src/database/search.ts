@@ -1,18 +1,27 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
+import { listRequiredBytes } from '../domain/searchSignature';
 import { normalizeSearchText } from '../domain/searchText';
 import type { Database } from './Database';
 
 // The first batch is small so that results appear at once on a cold cache.
 const FIRST_BATCH_SIZE = 8;
 const BATCH_SIZE = 32;
+// Further conditions cost more than they reject.
+const MAX_SIGNATURE_CONDITION_COUNT = 12;
 
-/**
- * The condition that a `search_entries` row contains `query`. The text is already case-folded, so it uses GLOB,
- * which scans for one byte where LIKE scans for two.
- */
+/** The condition that a `search_entries` row contains `query`. */
 export function matchSearchEntry(query: string): Expression<SqlBool> {
-  const escapedQuery = normalizeSearchText(query).replace(/[*?[]/g, '[$&]');
-  return sql<SqlBool>`search_entries.text GLOB ${`*${escapedQuery}*`}`;
+  const normalizedQuery = normalizeSearchText(query);
+  // These read only the index. SQLite fetches the row's text when all of them pass.
+  const signatureConditions = listRequiredBytes(normalizedQuery)
+    .slice(0, MAX_SIGNATURE_CONDITION_COUNT)
+    .map(
+      ({ byteIndex, mask }) =>
+        sql`unicode(substr(search_entries.signature, ${byteIndex + 1}, 1)) & ${mask} = ${mask}`,
+    );
+  // The text is already case-folded, so GLOB does the work of LIKE with one comparison instead of two.
+  const pattern = `*${normalizedQuery.replace(/[*?[]/g, '[$&]')}*`;
+  return sql<SqlBool>`(${sql.join([...signatureConditions, sql`search_entries.text GLOB ${pattern}`], sql` AND `)})`;
 }
 
 async function filterMatchingPatients(

@@ -1,3 +1,4 @@
+import { createSignature } from '../domain/searchSignature';
 import { normalizeSearchText } from '../domain/searchText';
 import type { Database, SearchSourceType } from './Database';
 
@@ -9,11 +10,15 @@ export interface SearchSource {
 }
 
 /** Joins with a line break, which no normalized query contains, so that no match spans two fields. */
-export function createSearchEntryText(fieldTexts: readonly (string | null)[]): string {
-  return fieldTexts
-    .map((text) => normalizeSearchText(text ?? ''))
-    .filter((text) => text !== '')
+export function createSearchEntryColumns(fieldTexts: readonly (string | null)[]): {
+  text: string;
+  signature: Uint8Array;
+} {
+  const text = fieldTexts
+    .map((fieldText) => normalizeSearchText(fieldText ?? ''))
+    .filter((fieldText) => fieldText !== '')
     .join('\n');
+  return { text, signature: createSignature(text) };
 }
 
 /** Call it in the transaction that writes the source row. Triggers follow deletes and moves. */
@@ -28,10 +33,10 @@ export async function replaceSearchEntry(
     .where('sourceId', '=', source.sourceId)
     .where('pageIndex', 'is', pageIndex)
     .execute();
-  const text = createSearchEntryText(fieldTexts);
-  if (text === '') return;
+  const columns = createSearchEntryColumns(fieldTexts);
+  if (columns.text === '') return;
   await transaction
     .insertInto('search_entries')
-    .values({ ...source, pageIndex, text })
+    .values({ ...source, pageIndex, ...columns })
     .execute();
 }

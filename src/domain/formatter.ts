@@ -47,6 +47,7 @@ const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: 'yesterday', 0: 'toda
 export class Formatter {
   private readonly dateFormats = new Map<string, Intl.DateTimeFormat>();
   private readonly moneyFormats = new Map<string, Intl.NumberFormat>();
+  private integerFormat: Intl.NumberFormat | undefined;
   private collator: Intl.Collator | undefined;
 
   constructor(readonly locale: LocalePreferences) {}
@@ -71,6 +72,10 @@ export class Formatter {
   /** Returns "yesterday", "today", "tomorrow" or the short date. */
   formatRelativeDate(instant: Date | number, now: number): string {
     return RELATIVE_DAY_NAMES[differenceInCalendarDays(instant, now)] ?? this.formatShortDate(instant, now);
+  }
+
+  formatInteger(value: number): string {
+    return (this.integerFormat ??= new Intl.NumberFormat(this.locale.languageTag)).format(value);
   }
 
   /** Omits the fraction of a whole amount. */

@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { sql } from 'kysely';
 import { closeDatabase } from '../../src/database/createDatabase';
 import { openDatabase } from '../../src/database/openDatabase';
-import { createSearchEntryText } from '../../src/database/searchEntries';
+import { createSearchEntryColumns } from '../../src/database/searchEntries';
 import { addPatient } from '../builders';
 import { createTestServices } from '../createTestServices';
 
@@ -72,7 +72,7 @@ it(
         .execute();
       expect(sessions.map(({ id }) => id)).toEqual(expect.arrayContaining(acknowledgedIds));
       expect(entries).toEqual(
-        sessions.map(({ id, notes }) => ({ sourceId: id, text: createSearchEntryText([notes]) })),
+        sessions.map(({ id, notes }) => ({ sourceId: id, text: createSearchEntryColumns([notes]).text })),
       );
     }
 

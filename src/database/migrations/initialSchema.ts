@@ -162,9 +162,10 @@ export const INITIAL_SCHEMA_STATEMENTS: readonly string[] = [
     sourceType TEXT NOT NULL,
     sourceId TEXT NOT NULL,
     pageIndex INTEGER,
+    signature BLOB NOT NULL,
     text TEXT NOT NULL
   )`,
-  `CREATE INDEX search_entries_by_patient ON search_entries (patientId)`,
+  `CREATE INDEX search_entries_by_patient ON search_entries (patientId, signature)`,
   `CREATE INDEX search_entries_by_source ON search_entries (sourceId, pageIndex)`,
 
   // Drafts and search entries point at rows of several tables, which a foreign key cannot express.
