@@ -38,7 +38,9 @@ export async function parsePdfPages(bytes: Uint8Array): Promise<PdfPage[]> {
 
 /** Joins the items that share a baseline, from the top of the page down. */
 export function listTextLines(items: PdfTextItem[]) {
-  const baselines = [...new Set(items.map((item) => Math.round(item.baseline)))].sort((first, second) => second - first);
+  const baselines = [...new Set(items.map((item) => Math.round(item.baseline)))].sort(
+    (first, second) => second - first,
+  );
   return baselines.map((baseline) =>
     items
       .filter((item) => Math.round(item.baseline) === baseline)

@@ -53,9 +53,16 @@ const TYPED_TEXT_RECORD = buildSessionRecord({
 const FULL_PROGRESS_REPORT = buildProgressReport({
   recipient: 'Dr. Amara Okafor',
   purpose: 'Update for the referring psychiatrist',
-  summary: NOTES.slice(0, 3).map((note) => `${note.report} ${note.assessment}`).join('\n\n'),
-  recommendations: NOTES.slice(0, 2).map((note) => note.plan).join('\n'),
-  scoreSeries: [...buildScoreSeries('PHQ-9', [18, 16, 12, 13, 8]), ...buildScoreSeries('GAD-7', [16, 12, 9, 6])],
+  summary: NOTES.slice(0, 3)
+    .map((note) => `${note.report} ${note.assessment}`)
+    .join('\n\n'),
+  recommendations: NOTES.slice(0, 2)
+    .map((note) => note.plan)
+    .join('\n'),
+  scoreSeries: [
+    ...buildScoreSeries('PHQ-9', [18, 16, 12, 13, 8]),
+    ...buildScoreSeries('GAD-7', [16, 12, 9, 6]),
+  ],
   includesRecords: true,
   sessions: buildRecordedSessions(6),
 });
@@ -111,7 +118,10 @@ for (const [name, report] of CASES) {
     const escapedItems = (await printReport(browser, report)).flatMap((page) =>
       getBodyItems(page).filter(
         ({ left, right, baseline, fontSize }) =>
-          left < inset || right > page.width - inset || baseline < inset || baseline + 0.75 * fontSize > page.height - inset,
+          left < inset ||
+          right > page.width - inset ||
+          baseline < inset ||
+          baseline + 0.75 * fontSize > page.height - inset,
       ),
     );
     expect(escapedItems).toEqual([]);
@@ -139,7 +149,9 @@ test('no page ends with a heading', async ({ browser }) => {
   expect(listOrphanedHeadings(await printReport(browser, LONG_RECORD))).toEqual([]);
 });
 
-test('no page ends with a heading in an engine that ignores break-after, as WebKit does', async ({ browser }) => {
+test('no page ends with a heading in an engine that ignores break-after, as WebKit does', async ({
+  browser,
+}) => {
   const html = renderReportHtml(LONG_RECORD, buildReportContext()).replaceAll('break-after: avoid;', '');
   expect(listOrphanedHeadings(await printHtml(browser, html))).toEqual([]);
 });
@@ -156,7 +168,9 @@ test('the signature shares its page with content, wherever the content ends', as
 
 test('markup in notes prints as typed, with its line break', async ({ browser }) => {
   const lines = listBodyLines(await printReport(browser, TYPED_TEXT_RECORD));
-  expect(lines).toEqual(expect.arrayContaining(['Rough notes <script>alert("x")</script>', 'R&D &amp; <b>not bold</b>']));
+  expect(lines).toEqual(
+    expect.arrayContaining(['Rough notes <script>alert("x")</script>', 'R&D &amp; <b>not bold</b>']),
+  );
 });
 
 test('a 300-character word prints whole', async ({ browser }) => {
