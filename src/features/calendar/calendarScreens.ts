@@ -1,11 +1,8 @@
-// SEAM: replaced by its feature.
 import type { CalendarRoutes } from '../../navigation/routes/CalendarRoutes';
 import type { ScreenMap } from '../../navigation/routes/RootRoutes';
+import { CalendarSettingsScreen } from './CalendarSettingsScreen';
 
 export const CALENDAR_SCREENS: ScreenMap<CalendarRoutes> = {
-  CalendarSettings: {
-    component: function Seam() {
-      return null;
-    },
-  },
+  // A flow, because granting access in the phone's settings can outlast the auto-lock delay.
+  CalendarSettings: { component: CalendarSettingsScreen, isFlow: true },
 };

@@ -1,11 +1,47 @@
-// SEAM: replaced by its feature.
+import {
+  listLinkedEvents,
+  listOrphanedEventIds,
+  listUnconfirmedEventStates,
+} from '../../database/calendarLinks';
 import type { Database } from '../../database/Database';
 import type { CalendarService } from '../../services/CalendarService';
+import { findUnlinkedEvent } from './CalendarEventWriter';
+import { stopCalendarSync } from './CalendarReconciler';
 
-/** Removes every event that the app made. Resolves false when some could not be removed. Never rejects. */
+async function deleteUnconfirmedEvent(
+  database: Database,
+  calendar: CalendarService,
+  serializedState: string,
+): Promise<void> {
+  const event = await findUnlinkedEvent(database, calendar, serializedState);
+  if (event) await calendar.deleteEvent(event.id);
+}
+
+async function listDeletions(
+  database: Database,
+  calendar: CalendarService,
+): Promise<(() => Promise<void>)[]> {
+  const links = await listLinkedEvents(database, Number.MIN_SAFE_INTEGER, 0);
+  const eventIds = [...links.map((link) => link.eventId), ...(await listOrphanedEventIds(database))];
+  const unconfirmedStates = await listUnconfirmedEventStates(database);
+  return [
+    ...eventIds.map((eventId) => () => calendar.deleteEvent(eventId)),
+    ...unconfirmedStates.map((state) => () => deleteUnconfirmedEvent(database, calendar, state)),
+  ];
+}
+
+/**
+ * Removes every event that the app made, and stops calendar sync until the database is reopened.
+ * It writes nothing, so it works on a full disk. Resolves false when some events remain. Never rejects.
+ */
 export async function removeAllCalendarEvents(
-  _database: Database,
-  _calendar: CalendarService,
+  database: Database,
+  calendar: CalendarService,
 ): Promise<boolean> {
-  return true;
+  await stopCalendarSync(database);
+  const deletions = await listDeletions(database, calendar).catch(() => null);
+  if (!deletions) return false;
+  let failureCount = 0;
+  for (const runDeletion of deletions) await runDeletion().catch(() => failureCount++);
+  return failureCount === 0;
 }

@@ -1,4 +1,3 @@
-// SEAM: replaced by its feature.
 export type CalendarRoutes = {
   CalendarSettings: undefined;
 };
