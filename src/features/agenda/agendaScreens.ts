@@ -1,11 +1,8 @@
-// SEAM: replaced by its feature.
 import type { AgendaRoutes } from '../../navigation/routes/AgendaRoutes';
 import type { ScreenMap } from '../../navigation/routes/RootRoutes';
+import { SessionsAwaitingAttendanceScreen, SessionsNeedingNotesScreen } from './PendingSessionsScreen';
 
 export const AGENDA_SCREENS: ScreenMap<AgendaRoutes> = {
-  SessionsNeedingNotes: {
-    component: function Seam() {
-      return null;
-    },
-  },
+  SessionsNeedingNotes: { component: SessionsNeedingNotesScreen },
+  SessionsAwaitingAttendance: { component: SessionsAwaitingAttendanceScreen },
 };

@@ -1,4 +1,4 @@
-// SEAM: replaced by its feature.
 export type AgendaRoutes = {
   SessionsNeedingNotes: undefined;
+  SessionsAwaitingAttendance: undefined;
 };

@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import type { AgendaSession } from '../../database/agenda';
+import { isAwaitingAttendance } from '../../domain/agenda';
+import { useServices } from '../../services/ServicesContext';
+
+/** Opens the editor, with the cursor in the notes when a note is due. */
+export function useOpenSession(): (session: AgendaSession) => void {
+  const navigation = useNavigation();
+  const { clock } = useServices();
+  return (session) =>
+    navigation.navigate('SessionEditor', {
+      patientId: session.patientId,
+      sessionId: session.id,
+      focusesNotes: session.needsNote || isAwaitingAttendance(session, clock.getTime()),
+    });
+}
