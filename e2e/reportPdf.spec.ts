@@ -22,7 +22,7 @@ const MARGIN_PT = 20 * POINTS_PER_MM;
 const TOLERANCE_PT = 1;
 const SESSION_HEADING = /^Tuesday, \w+ \d+, \d{4}/;
 const LONG_WORD = 'Pneumonoultramicroscopicsilico'.repeat(10);
-const NOTES = Object.values(SAMPLE_NOTES).flat();
+const NOTES = Object.values(SAMPLE_NOTES).flat().map((note) => ({ ...note, report: note.report.replace('{name}', 'Lena') }));
 
 function buildRecordedSessions(sessionCount: number) {
   return Array.from({ length: sessionCount }, (_, index) => {
@@ -166,6 +166,21 @@ test('the signature shares its page with content, wherever the content ends', as
   }
 });
 
+test('a long run of sessions without text starts on the first page', async ({ browser }) => {
+  const sessions = Array.from({ length: 40 }, (_, index) => buildReportSession(index));
+  const pages = await printReport(browser, buildSessionRecord({ sessions, includesRecords: false }));
+  expect(listBodyLines(pages.slice(0, 1)).filter((line) => SESSION_HEADING.test(line)).length).toBeGreaterThan(10);
+});
+
+test('the label of right-to-left text hangs in the right margin', async ({ browser }) => {
+  const sessions = [buildReportSession(0, { notes: 'השינה השתפרה' })];
+  const [{ items }] = await printReport(browser, buildSessionRecord({ sessions }));
+  const label = items.find((item) => item.text === 'Rough notes');
+  const hebrewItems = items.filter((item) => /\p{Script=Hebrew}/u.test(item.text));
+  expect(hebrewItems).not.toEqual([]);
+  expect(label?.left).toBeGreaterThan(Math.max(...hebrewItems.map((item) => item.right)));
+});
+
 test('markup in notes prints as typed, with its line break', async ({ browser }) => {
   const lines = listBodyLines(await printReport(browser, TYPED_TEXT_RECORD));
   expect(lines).toEqual(
@@ -185,5 +200,5 @@ test('a 300-character word does not shrink the 10 pt text', async ({ browser }) 
 test('the progress report prints the chart and each score', async ({ browser }) => {
   const text = listBodyLines(await printReport(browser, FULL_PROGRESS_REPORT)).join('\n');
   expect(text).toContain('PHQ-9 18 to 8 · 10 lower');
-  expect(text).toContain('18 Mod. severe 16 Mod. severe 12 Moderate 13 Moderate 8 Mild');
+  expect(text).toContain('18 Moderately severe 16 Moderately severe 12 Moderate 13 Moderate 8 Mild');
 });

@@ -12,10 +12,10 @@ export function renderText(text: string): Markup | null {
   return text === '' ? null : markup`<p class="text" dir="auto">${text}</p>`;
 }
 
-/** `renderText` with a label in the margin. The label's own `dir` excludes it from the detection of direction. */
+/** `renderText` with a label in the margin. `bdi` excludes the label from the detection of direction. */
 export function renderLabelledText(label: string, text: string): Markup | null {
   if (text === '') return null;
-  return markup`<p class="text labelled" dir="auto"><span class="label" dir="ltr">${label}</span>${text}</p>`;
+  return markup`<p class="text labelled" dir="auto"><span class="label"><bdi>${label}</bdi></span>${text}</p>`;
 }
 
 function renderLines(lines: string[]): Markup[] {

@@ -44,7 +44,7 @@ function renderScoreList({ scale, scores }: ScoreSeries, formatter: Formatter): 
   const items = scores.map(
     ({ scoreDate, total }) => markup`<div class="score small">
       <p class="muted">${formatScoreDate(scoreDate, formatter)}</p>
-      <p><b>${total}</b> ${getScoreBand(scale, total).shortLabel}</p>
+      <p><b>${total}</b> ${getScoreBand(scale, total).label}</p>
     </div>`,
   );
   return markup`<div class="scores">${items}</div>`;

@@ -37,13 +37,13 @@ h2, h3 { break-after: avoid; break-inside: avoid; margin-bottom: calc(-1 * var(-
 h2::after, h3::after { content: ''; display: block; height: var(--reserve); }
 h2 { --reserve: 7.5rem; }
 h3 { --reserve: 3.5rem; }
+h3:last-child { --reserve: 0rem; break-after: auto; }
 
 /* The label is part of the first line, so no page break can separate it from its text. */
 .labelled { padding-inline-start: 8rem; margin-top: 0.35rem; }
 .label { display: inline-block; width: 8rem; margin-inline-start: -8rem; font-size: 0.9rem; line-height: 1; color: var(--muted); }
-.labelled:dir(rtl) .label { text-align: right; }
 .identification { margin-bottom: 2rem; }
-.identification .labelled { margin-top: 0.2rem; }
+.identification .labelled { margin-top: 0.2rem; direction: ltr; }
 
 .session { margin-top: 1.4rem; }
 .session h3 { padding-top: 0.8rem; border-top: 0.05rem solid var(--rule); }
@@ -60,7 +60,7 @@ h2 + .session { margin-top: 0; }
 .chart-labels { fill: var(--muted); }
 .chart-series { fill: var(--accent); stroke: var(--accent); stroke-width: 2; stroke-linejoin: round; }
 .scores { break-before: avoid; }
-.score { display: inline-block; width: 16.6%; margin-top: 0.8rem; vertical-align: top; }
+.score { display: inline-block; width: 20%; margin-top: 0.8rem; padding-left: 0.6rem; border-left: 0.05rem solid var(--rule); vertical-align: top; }
 
 .listing th { padding: 0.4rem 0; font-size: 0.9rem; font-weight: 400; color: var(--muted); border-bottom: 0.05rem solid var(--muted); }
 .listing td { padding: 0.35rem 0; border-bottom: 0.05rem solid var(--rule); font-variant-numeric: tabular-nums; }
