@@ -49,7 +49,7 @@ test('the PDF endpoint refuses a request that names no origin', async ({ request
   expect((await request.post(PDF_ENDPOINT_PATH, { data: '<p>Text</p>' })).status()).toBe(403);
 });
 
-test('the PDF endpoint loads nothing that the HTML refers to', async ({ request, baseURL = '' }) => {
+test('the PDF endpoint loads nothing that the HTML refers to', async ({ request, baseURL }) => {
   const requestedPaths: unknown[] = [];
   const server = createServer(({ url }, response) => {
     requestedPaths.push(url);
@@ -59,7 +59,7 @@ test('the PDF endpoint loads nothing that the HTML refers to', async ({ request,
   const serverUrl = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 
   const response = await request.post(PDF_ENDPOINT_PATH, {
-    headers: { origin: baseURL },
+    headers: { origin: String(baseURL) },
     data: `<link rel="stylesheet" href="${serverUrl}/style.css"><img src="${serverUrl}/image.png">`,
   });
   server.close();

@@ -9,22 +9,3 @@ export async function renderTestPdf(html: string) {
   pdf.setSubject(html);
   return pdf.save();
 }
-
-/** Returns the HTML that a PDF of `renderTestPdf` was made from, and the lines that pdf-lib drew on each page. */
-export async function parseTestPdf(bytes: Uint8Array) {
-  const { PDFDocument, PDFRawStream, decodePDFRawStream } = loadPdfLib();
-  const pdf = await PDFDocument.load(Uint8Array.from(bytes));
-  const pages = pdf.getPages().map((page) => {
-    const streamReferences = page.node.normalizedEntries().Contents?.asArray() ?? [];
-    const operators = streamReferences
-      .map((reference) => pdf.context.lookup(reference))
-      .filter((stream) => stream instanceof PDFRawStream)
-      .map((stream) => Buffer.from(decodePDFRawStream(stream).decode()).toString('latin1'))
-      .join('\n');
-    const lines = [...operators.matchAll(/<(\w+)> Tj/g)].map(([, hex = '']) =>
-      Buffer.from(hex, 'hex').toString('latin1'),
-    );
-    return { ...page.getSize(), lines };
-  });
-  return { html: pdf.getSubject() ?? '', pages };
-}
