@@ -1,4 +1,4 @@
-import { readdirSync, rmSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import NodeDatabase from 'better-sqlite3-multiple-ciphers';
 import type { FileService } from '../src/services/FileService';
@@ -24,16 +24,30 @@ export function wrapNodeDatabase(database: NodeDatabase.Database): SqliteConnect
 }
 
 /** Real files in the SQLCipher 4 format, which the phone reads and writes too. */
-export function createNodeSqlite(directoryPath: string, _files: FileService): SqliteService {
+export function createNodeSqlite(directoryPath: string, files: FileService): SqliteService {
+  function getFilePath(fileName: string) {
+    return path.join(directoryPath, fileName);
+  }
+
   return {
     async openConnection(fileName, key) {
-      const database = new NodeDatabase(path.join(directoryPath, fileName));
+      const database = new NodeDatabase(getFilePath(fileName));
       database.exec(`PRAGMA cipher = 'sqlcipher'; PRAGMA legacy = 4; ${createKeyPragma(key)}`);
       // This driver enables foreign keys by default, which would hide a missing pragma in the app.
       database.exec('PRAGMA foreign_keys = OFF');
       return wrapNodeDatabase(database);
     },
     listFileNames: async () => readdirSync(directoryPath),
-    deleteFile: async (fileName) => rmSync(path.join(directoryPath, fileName)),
+    deleteFile: async (fileName) => rmSync(getFilePath(fileName)),
+    getFilePath,
+    async exportFile(fileName, outputFileName) {
+      const uri = await files.writeTemporaryFile(outputFileName, readFileSync(getFilePath(fileName)));
+      rmSync(getFilePath(fileName));
+      return uri;
+    },
+    async importFile(uri, fileName) {
+      writeFileSync(getFilePath(fileName), await files.readBytes(uri));
+      await files.deleteTemporaryFile(uri);
+    },
   };
 }

@@ -12,9 +12,19 @@ export function isDiskFullError(error: unknown): boolean {
 
 /** Also true for a wrong key, which SQLCipher cannot tell from damage. */
 export function isCorruptionError(error: unknown): boolean {
-  return /file is not a database|disk image is malformed/i.test(String(error));
+  return isWrongKeyError(error) || /disk image is malformed/i.test(String(error));
+}
+
+/** True when copied rows do not fit the schema that receives them. */
+export function isSchemaMismatchError(error: unknown): boolean {
+  return /constraint failed|datatype mismatch|no such (table|column)/i.test(String(error));
 }
 
 export function isNoTransactionError(error: unknown): boolean {
   return /no transaction is active/i.test(String(error));
+}
+
+/** On a file's first read this means a wrong key, a damaged first page or another kind of file. */
+export function isWrongKeyError(error: unknown): boolean {
+  return /file is not a database/i.test(String(error));
 }

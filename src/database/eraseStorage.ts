@@ -1,6 +1,6 @@
 import type { Services } from '../services/Services';
 
-/** Deletes all stored data. Call it with the database closed. */
+/** Deletes all stored data, including the databases that a restore replaced. Call it with the database closed. */
 export async function eraseStorage({
   sqlite,
   files,

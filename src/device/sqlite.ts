@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { createKeyPragma, type SqliteService } from '../services/SqliteService';
+import { createTemporaryDirectory } from './files';
 import { wrapExpoDatabase } from './wrapExpoDatabase';
 
 export function createSqlite(storageName: string): SqliteService {
@@ -39,6 +40,17 @@ export function createSqlite(storageName: string): SqliteService {
     },
     async deleteFile(fileName) {
       new File(getDirectory(), fileName).delete();
+    },
+    getFilePath: (fileName) => `${getDirectoryPath().replace(/\/$/, '')}/${fileName}`,
+    async exportFile(fileName, outputFileName) {
+      const outputFile = new File(createTemporaryDirectory(), outputFileName);
+      await new File(getDirectory(), fileName).move(outputFile);
+      return outputFile.uri;
+    },
+    async importFile(uri, fileName) {
+      // The directory is absent when no database could ever be created.
+      getDirectory().create({ idempotent: true });
+      await new File(uri).move(new File(getDirectory(), fileName));
     },
   };
 }

@@ -14,6 +14,12 @@ export interface SqliteService {
   listFileNames(): Promise<string[]>;
   /** Deletes one closed file. */
   deleteFile(fileName: string): Promise<void>;
+  /** The path for `ATTACH`. Never store it. */
+  getFilePath(fileName: string): string;
+  /** Moves a closed file to a temporary file named `outputFileName`, and returns its `FileService` URI. */
+  exportFile(fileName: string, outputFileName: string): Promise<string>;
+  /** Moves the temporary file at `uri` into the directory. */
+  importFile(uri: string, fileName: string): Promise<void>;
 }
 
 /** `PRAGMA key` accepts no bound parameter, so the key is quoted as a string literal. */

@@ -1,0 +1,21 @@
+import { sql } from 'kysely';
+import type { SqliteService } from '../../services/SqliteService';
+import { closeDatabase, createDatabase } from '../createDatabase';
+import type { Database } from '../Database';
+import type { DatabaseFile } from '../openDatabase';
+
+/** Runs `operation` on a connection of its own, which neither waits for the app's nor fills its page cache. */
+export async function withConnection<Result>(
+  sqlite: SqliteService,
+  { fileName, key }: DatabaseFile,
+  operation: (database: Database) => Promise<Result>,
+): Promise<Result> {
+  const database = createDatabase(await sqlite.openConnection(fileName, key));
+  try {
+    // The file, or one attached to it, can come from outside the app.
+    await sql`PRAGMA trusted_schema = OFF`.execute(database);
+    return await operation(database);
+  } finally {
+    await closeDatabase(database);
+  }
+}
