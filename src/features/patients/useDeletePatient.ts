@@ -8,6 +8,7 @@ import type { Patient } from '../../domain/patient';
 import { formatCount, formatList } from '../../domain/text';
 import { useToast } from '../../ui/overlay/ToastProvider';
 import { useDialogs } from '../../ui/overlay/useDialogs';
+import { useOfferToDiscardReplacedData } from '../backup/useOfferToDiscardReplacedData';
 import { useOfferToCancelFutureSessions } from '../sessions/useOfferToCancelFutureSessions';
 import { useDatabase } from '../storage/StorageContext';
 import { useWrite } from '../storage/useWrite';
@@ -36,6 +37,7 @@ export function useDeletePatient(): (patient: Patient) => Promise<DeleteOutcome>
   const dialogs = useDialogs();
   const showToast = useToast();
   const offerToCancelFutureSessions = useOfferToCancelFutureSessions();
+  const offerToDiscardReplacedData = useOfferToDiscardReplacedData();
 
   async function askForDecision(patient: Patient): Promise<'delete' | 'archive' | null> {
     const counts = await countPatientContent(database, patient.id);
@@ -72,6 +74,8 @@ export function useDeletePatient(): (patient: Patient) => Promise<DeleteOutcome>
     if (!(await executeWrite(() => deletePatient(database, patientId), { failureTitle: 'Couldn’t delete' })))
       return 'cancelled';
     showToast({ message: 'Patient deleted' });
+    // Not awaited, so that the deleted patient's screens close behind the dialog.
+    void offerToDiscardReplacedData();
     return 'deleted';
   }
 

@@ -1,9 +1,12 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { StorageFailure } from '../../database/openStorage';
+import { useBackButton } from '../../services/useBackButton';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen, ScreenFooter } from '../../ui/Screen';
+import { ReplacedDataSection } from '../backup/ReplacedDataSection';
+import { RestoreFlow } from '../backup/RestoreFlow';
 import { useStorage } from './StorageContext';
 import { useEraseAllData } from './useEraseAllData';
 
@@ -31,9 +34,22 @@ const FAILURE_TEXTS: Record<StorageFailure, { title: string; message: string }> 
   },
 };
 
+/** No navigator is mounted here to handle the Android back button. */
+function StandaloneRestoreFlow({ onClose }: { onClose: () => void }): ReactNode {
+  useBackButton(onClose);
+  return (
+    <RestoreFlow currentRowCounts={null} onClose={onClose}>
+      <ReplacedDataSection />
+    </RestoreFlow>
+  );
+}
+
 export function RecoveryScreen({ failure }: { failure: StorageFailure }): ReactNode {
   const { reopenStorage } = useStorage();
   const eraseAllData = useEraseAllData();
+  const [isRestoring, setIsRestoring] = useState(false);
+  if (isRestoring) return <StandaloneRestoreFlow onClose={() => setIsRestoring(false)} />;
+
   const { title, message } = FAILURE_TEXTS[failure];
   return (
     <Screen>
@@ -45,6 +61,7 @@ export function RecoveryScreen({ failure }: { failure: StorageFailure }): ReactN
       />
       <ScreenFooter>
         <Button label="Retry" onPress={() => reopenStorage()} />
+        <Button label="Restore a backup" variant="secondary" onPress={() => setIsRestoring(true)} />
         <Button label="Erase all data" variant="plainDanger" onPress={eraseAllData} />
       </ScreenFooter>
     </Screen>

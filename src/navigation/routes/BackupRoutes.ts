@@ -1,4 +1,5 @@
-// SEAM: replaced by its feature.
 export type BackupRoutes = {
+  Backup: undefined;
+  CreateBackup: undefined;
   Restore: undefined;
 };
