@@ -72,7 +72,10 @@ export function SessionFeeCard({ form, patientFeeCents, session }: SessionFeeCar
                 onChange={(isOn) => form.setValue('isPaid', isOn)}
               />
             ) : (
-              <ListRow leading={walletIcon} title="No charge" />
+              <ListRow
+                leading={walletIcon}
+                title={amountCents === null && feeText.trim() !== '' ? 'Fee' : 'No charge'}
+              />
             )}
           </Column>
           {isCharged && (

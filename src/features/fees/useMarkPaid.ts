@@ -3,7 +3,7 @@ import { formatCount } from '../../domain/text';
 import { useServices } from '../../services/ServicesContext';
 import { useToast } from '../../ui/overlay/ToastProvider';
 import { useSingleFlight } from '../../ui/useSingleFlight';
-import { useRead } from '../sessions/useRead';
+import { useRead } from '../storage/useRead';
 import { useWrite } from '../storage/useWrite';
 
 interface MarkPaidActions {

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { ViewStyle } from 'react-native';
 import { listOverlappingSessions } from '../../database/overlaps';
 import { insertOccurrences, type SeriesEnd } from '../../database/series';
 import { EXTENSION_WEEK_COUNT, isNearEnd, listExtensionStarts } from '../../domain/recurrence';
@@ -13,7 +14,7 @@ export function canExtendSeries(series: SeriesEnd, now: number): boolean {
   return !series.isCancelled && isNearEnd(series.lastStartsAt, now);
 }
 
-export function ExtendSeriesButton({ series }: { series: SeriesEnd }): ReactNode {
+export function ExtendSeriesButton({ series, style }: { series: SeriesEnd; style?: ViewStyle }): ReactNode {
   const { clock } = useServices();
   const showToast = useToast();
   const confirmOverlaps = useConfirmOverlaps();
@@ -37,6 +38,7 @@ export function ExtendSeriesButton({ series }: { series: SeriesEnd }): ReactNode
       variant="plain"
       isCompact
       onPress={extendSeries}
+      style={style}
     />
   );
 }

@@ -1,11 +1,13 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { findSeriesEnd } from '../../database/series';
 import { INTERVAL_LABELS } from '../../domain/recurrence';
 import { useCurrentTime } from '../../services/useCurrentTime';
 import { useFormatter } from '../../ui/FormatterProvider';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
+import { SPACING } from '../../ui/theme/tokens';
 import { useDatabaseQuery } from '../storage/useDatabaseQuery';
 import { canExtendSeries, ExtendSeriesButton } from './ExtendSeriesButton';
 
@@ -28,7 +30,12 @@ export function SeriesRow({ seriesId }: { seriesId: string }): ReactNode {
     <ListRow
       leading={icon}
       title={intervalLabel + endText}
-      value={canExtendSeries(series, now) && <ExtendSeriesButton series={series} />}
+      value={canExtendSeries(series, now) && <ExtendSeriesButton series={series} style={styles.button} />}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The touch target reaches into the row's padding instead of making the row taller.
+  button: { marginVertical: -SPACING.sm },
+});

@@ -12,10 +12,6 @@ export function createScopeChoices(
   ];
 }
 
-export function describeFollowingChange(
-  verb: 'changes' | 'cancels' | 'deletes',
-  sessionCount: number,
-): string {
-  const sessionsText = formatCount(sessionCount, 'later scheduled session');
-  return `“This and following” also ${verb} ${sessionsText}. Any with notes, a draft or a record stay as they are.`;
+export function describeFollowingChange(sessionCount: number): string {
+  return `“Following” is ${formatCount(sessionCount, 'scheduled session')}. It never includes one you have written in.`;
 }

@@ -231,3 +231,20 @@ describe('drafts', () => {
     expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Changed');
   });
 });
+
+it('re-renders no other control for a keystroke in the notes', async () => {
+  await renderApp({ seed: (database) => addPatient(database, { feeCents: 14_000 }) });
+  await openNewSession();
+  // The first change arms the leave guard, which re-renders the editor once.
+  await fillField('Notes', 'S');
+  // A host element gets a new props object on each render.
+  const listControlProps = () =>
+    ['button', 'radio', 'switch'].flatMap((role) =>
+      screen.getAllByRole(role).map((control) => control.props),
+    );
+  const previousProps = listControlProps();
+
+  await fillField('Notes', 'Sl');
+
+  expect(listControlProps().filter((props) => !previousProps.includes(props))).toHaveLength(0);
+});

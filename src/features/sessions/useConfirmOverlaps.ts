@@ -3,7 +3,7 @@ import type { OverlappingSession } from '../../database/overlaps';
 import { formatCount } from '../../domain/text';
 import { useFormatter } from '../../ui/FormatterProvider';
 import { useDialogs } from '../../ui/overlay/useDialogs';
-import { useRead } from './useRead';
+import { useRead } from '../storage/useRead';
 
 const MAX_LISTED_COUNT = 3;
 

@@ -3,20 +3,18 @@ import { listChangeableOccurrences } from '../../database/series';
 import { countSessionRecords, deleteSessions } from '../../database/sessions';
 import type { Session } from '../../domain/session';
 import { formatCount, formatList } from '../../domain/text';
-import { useFormatter } from '../../ui/FormatterProvider';
 import { useToast } from '../../ui/overlay/ToastProvider';
 import { useDialogs } from '../../ui/overlay/useDialogs';
 import { useFormatMoney } from '../fees/useFormatMoney';
 import { createScopeChoices, describeFollowingChange } from '../recurrence/scopeQuestion';
+import { useRead } from '../storage/useRead';
 import { useWrite, type WriteOperation } from '../storage/useWrite';
 import type { SessionForm, SessionFormSource } from './sessionForm';
-import { useRead } from './useRead';
 
 const IRREVERSIBLE_MESSAGE = 'This can’t be undone.';
 
 /** Returns the function that confirms and deletes. It resolves true when the session is gone. */
 export function useDeleteSession(source: SessionFormSource, form: SessionForm): () => Promise<boolean> {
-  const formatter = useFormatter();
   const formatMoney = useFormatMoney();
   const dialogs = useDialogs();
   const showToast = useToast();
@@ -24,14 +22,14 @@ export function useDeleteSession(source: SessionFormSource, form: SessionForm): 
   const executeWrite = useWrite();
 
   function createTitle(session: Session, recordCount: number): string {
-    const parts = [`the session of ${formatter.formatDate(session.startsAt, 'medium')}`];
+    const parts = ['this session'];
     if (session.notes !== '' || form.getValues('notes').trim() !== '') parts.push('its notes');
     if (recordCount > 0) parts.push(formatCount(recordCount, 'record'));
     return `Delete ${formatList(parts)}?`;
   }
 
   function createMessage({ feeCents, isPaid, calendarEventId }: Session): string {
-    const parts = [];
+    const parts: string[] = [];
     if (feeCents) parts.push(`its ${formatMoney(feeCents)} ${isPaid ? 'payment' : 'fee'}`);
     if (calendarEventId !== null) parts.push('its calendar event');
     return parts.length > 0
@@ -58,7 +56,7 @@ export function useDeleteSession(source: SessionFormSource, form: SessionForm): 
     }
     const scope = await dialogs.askChoice({
       title: text.title,
-      message: `${text.message}\n\n${describeFollowingChange('deletes', followingIds.length)}`,
+      message: `${text.message}\n\n${describeFollowingChange(followingIds.length)}`,
       choices: createScopeChoices('danger'),
     });
     if (scope === null) return null;

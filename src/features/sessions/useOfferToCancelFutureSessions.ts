@@ -2,8 +2,8 @@ import { cancelSessions, listFutureScheduledSessionIds } from '../../database/se
 import { formatCount } from '../../domain/text';
 import { useServices } from '../../services/ServicesContext';
 import { useDialogs } from '../../ui/overlay/useDialogs';
+import { useRead } from '../storage/useRead';
 import { useWrite } from '../storage/useWrite';
-import { useRead } from './useRead';
 
 /** Returns the function to call after archiving a patient. It asks only when sessions are scheduled. */
 export function useOfferToCancelFutureSessions(): (patientId: string) => Promise<void> {

@@ -8,9 +8,9 @@ import {
 import { useServices } from '../../services/ServicesContext';
 import { useDialogs } from '../../ui/overlay/useDialogs';
 import { createScopeChoices, describeFollowingChange } from '../recurrence/scopeQuestion';
+import { useRead } from '../storage/useRead';
 import { findFollowingChange, listNewOverlaps } from './saveSubmission';
 import { useConfirmOverlaps } from './useConfirmOverlaps';
-import { useRead } from './useRead';
 
 export type SavePurpose = 'save' | 'record';
 type SaveAnswers = Pick<SessionSubmission, 'status' | 'changeScope'>;
@@ -43,13 +43,15 @@ export function useSaveQuestions(
   }
 
   async function askScope(submission: SessionSubmission): Promise<ChangeScope | null> {
-    const change = await executeRead((database) => findFollowingChange(database, session, submission));
-    if (change === undefined) return null;
-    if (change === null) return 'single';
-    const isCancellation = change.kind === 'cancel';
+    const result = await executeRead(async (database) => ({
+      change: await findFollowingChange(database, session, submission),
+    }));
+    if (!result) return null;
+    const { change } = result;
+    if (!change) return 'single';
     return dialogs.askChoice({
-      title: isCancellation ? 'Cancel which sessions?' : 'Change which sessions?',
-      message: describeFollowingChange(isCancellation ? 'cancels' : 'changes', change.occurrences.length),
+      title: change.kind === 'cancel' ? 'Cancel which sessions?' : 'Change which sessions?',
+      message: describeFollowingChange(change.occurrences.length),
       choices: createScopeChoices('secondary'),
       cancelLabel: 'Keep editing',
     });
