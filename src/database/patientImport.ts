@@ -3,7 +3,7 @@ import { DuplicateIndex } from '../domain/patientImport/DuplicateIndex';
 import type { ExistingPatient } from '../domain/patientImport/importPreview';
 import { runInTransaction, type Database } from './Database';
 import { listPatientSearchTexts } from './patients';
-import { createSearchEntryText } from './searchEntries';
+import { createSearchEntryColumns } from './searchEntries';
 
 // Each statement is a round trip to native code. At 13 columns this stays far below SQLite's 32,766 parameters.
 const BATCH_ROW_COUNT = 200;
@@ -18,7 +18,7 @@ async function insertPatients(transaction: Database, patients: readonly Patient[
     patientId: patient.id,
     sourceType: 'patient' as const,
     sourceId: patient.id,
-    text: createSearchEntryText(listPatientSearchTexts(patient)),
+    ...createSearchEntryColumns(listPatientSearchTexts(patient)),
   }));
   await transaction.insertInto('search_entries').values(searchEntries).execute();
 }
