@@ -61,7 +61,7 @@ export class DraftWriter<Values extends object> {
 
   /** The last write. It deletes a draft that `exposeDraft` stored without changes. */
   async closeDraft(): Promise<void> {
-    this.isWriteDue ||= this.isExposed;
+    this.isWriteDue ||= this.isExposed && !this.hasChanges();
     this.isExposed = false;
     await this.flushDraft();
   }

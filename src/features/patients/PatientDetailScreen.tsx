@@ -11,6 +11,7 @@ import { SegmentedControl, type Option } from '../../ui/SegmentedControl';
 import { SPACING } from '../../ui/theme/tokens';
 import { PatientUnpaidBanner } from '../fees/PatientUnpaidBanner';
 import { ProgressView } from '../progress/ProgressView';
+import { SeriesEndingBanner } from '../recurrence/SeriesEndingBanner';
 import { TimelineRow } from '../timeline/TimelineRow';
 import { TimelineStatus } from '../timeline/TimelineStatus';
 import { useTimeline } from '../timeline/useTimeline';
@@ -42,6 +43,7 @@ export function PatientDetailScreen({ navigation, route }: ScreenProps<'PatientD
       <PatientHeader patient={patient} />
       <PatientActions patientId={patientId} />
       <PatientUnpaidBanner patientId={patientId} />
+      {patient.status === 'active' && <SeriesEndingBanner patientId={patientId} />}
       <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
       {view === 'timeline' && <TimelineStatus timeline={timeline} />}
       {view === 'progress' && <ProgressView patient={patient} />}
