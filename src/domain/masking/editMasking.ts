@@ -1,13 +1,16 @@
 import type { TextRange } from '../text';
-import { maskIdentifiers } from './maskIdentifiers';
+import { scanTokens } from './detectors/spans';
 import type { Candidate, MaskingPatient, MaskingResult } from './maskingResult';
+import { maskRemainingNames } from './maskRemainingNames';
 import {
   createPlaceholderIssuer,
   findOriginalText,
   listPlaceholders,
   PATIENT_PLACEHOLDER,
   PLACEHOLDER_PATTERN,
+  replaceRanges,
 } from './placeholders';
+import { listFoldedWords, tokenize } from './text/tokenize';
 
 export function findPlaceholderRanges(text: string): TextRange[] {
   return [...text.matchAll(PLACEHOLDER_PATTERN)].map(({ 0: match, index }) => ({
@@ -28,23 +31,46 @@ export function undoReplacement(result: MaskingResult, placeholder: string): Mas
   };
 }
 
+/** Finds whole-word occurrences of `candidate` in any case or accent form. */
+function findOccurrences(text: string, { text: candidateText, kind }: Candidate): TextRange[] {
+  const expectedWords = listFoldedWords(candidateText);
+  // The "(" and "+" of a phone number are not part of a token.
+  const prefix = candidateText.slice(0, tokenize(candidateText)[0]?.start);
+  return scanTokens(tokenize(text), (first) => {
+    let last = first;
+    const isMatch = expectedWords.every((word, index) => {
+      if (index > 0) last = last.next;
+      return last.folded === word;
+    });
+    if (!isMatch || expectedWords.length === 0) return null;
+    return {
+      start: first.start - (first.separator.endsWith(prefix) ? prefix.length : 0),
+      end: last.end,
+      kind,
+    };
+  });
+}
+
 export function maskCandidate(result: MaskingResult, candidate: Candidate): MaskingResult {
-  const placeholder = createPlaceholderIssuer([
-    ...listPlaceholders(result.maskedText),
-    ...result.replacements.map((replacement) => replacement.placeholder),
-  ])(candidate.kind);
+  const { maskedText, replacements } = result;
+  const occurrences = findOccurrences(maskedText, candidate);
+  const issuePlaceholder = createPlaceholderIssuer([
+    ...listPlaceholders(maskedText),
+    ...replacements.map((replacement) => replacement.placeholder),
+  ]);
+  const placeholder = issuePlaceholder(candidate.kind);
+  const originalTexts = new Set(occurrences.map(({ start, end }) => maskedText.slice(start, end)));
   return {
-    maskedText: result.maskedText.split(candidate.text).join(placeholder),
+    maskedText: replaceRanges(maskedText, occurrences, () => placeholder),
     replacements: [
-      ...result.replacements,
-      { placeholder, originalText: candidate.text, kind: candidate.kind },
+      ...replacements,
+      ...[...originalTexts].map((originalText) => ({ placeholder, originalText, kind: candidate.kind })),
     ],
     candidates: result.candidates.filter(({ text }) => text !== candidate.text),
   };
 }
 
-/** Masks only the patient's names. Returns `text` unchanged when it holds none. */
+/** The check at Send. Masks only the patient's names, and returns `text` unchanged when it holds none. */
 export function maskPatientNames(text: string, patient: MaskingPatient): string {
-  const result = maskIdentifiers(text, patient);
-  return result.replacements.map(({ placeholder }) => placeholder).reduce(undoReplacement, result).maskedText;
+  return maskRemainingNames(text, patient).note.text;
 }

@@ -1,26 +1,64 @@
-import { findMatchRanges } from '../searchText';
-import type { MaskingPatient, MaskingResult, Replacement } from './maskingResult';
-import { createPlaceholderIssuer, listPlaceholders, PATIENT_PLACEHOLDER } from './placeholders';
+import { assignPlaceholders } from './assignPlaceholders';
+import { findBirthDate, findDates } from './detectors/dates';
+import { findDictatedInternetAddresses, findWrittenInternetAddresses } from './detectors/internetAddresses';
+import { findEmergencyContact, findRepeatedNames } from './detectors/knownNames';
+import { findPhoneAndDocumentNumbers, findStoredPhones } from './detectors/numbers';
+import { findOrganizations } from './detectors/organizations';
+import { findPatientNames } from './detectors/patientNames';
+import { findPeople } from './detectors/people';
+import { findStreetAddresses } from './detectors/streetAddresses';
+import { findTowns } from './detectors/towns';
+import { findCandidates } from './findCandidates';
+import type { IdentifierSpan, MaskingPatient, MaskingResult, Replacement } from './maskingResult';
+import { maskRemainingNames } from './maskRemainingNames';
+import { PATIENT_PLACEHOLDER } from './placeholders';
+import { resolveOverlaps } from './resolveOverlaps';
+import { Note } from './text/Note';
 
 export type { Candidate, IdentifierKind, MaskingPatient, MaskingResult, Replacement } from './maskingResult';
 
+type Detector = (note: Note, patient: MaskingPatient) => IdentifierSpan[];
+
+/** Where spans overlap, the earlier detector wins. */
+const DETECTORS: Detector[] = [
+  findDictatedInternetAddresses,
+  findWrittenInternetAddresses,
+  findDates,
+  findBirthDate,
+  findStreetAddresses,
+  findPhoneAndDocumentNumbers,
+  findStoredPhones,
+  findPatientNames,
+  findOrganizations,
+  findEmergencyContact,
+  findTowns,
+  findPeople,
+];
+
+/** Replaces the identifiers in `text` with placeholders. `maskedText` is in Unicode normalization form C. */
 export function maskIdentifiers(text: string, patient: MaskingPatient): MaskingResult {
-  const issuePlaceholder = createPlaceholderIssuer(listPlaceholders(text));
-  const replacements: Replacement[] = [];
-  const replace = (originalText: string, kind: Replacement['kind']): string => {
-    const existing = replacements.find((replacement) => replacement.originalText === originalText);
-    const placeholder = existing?.placeholder ?? issuePlaceholder(kind);
-    if (!existing) replacements.push({ placeholder, originalText, kind });
-    return placeholder;
+  const note = new Note(text.normalize('NFC'));
+  const detectedSpans = resolveOverlaps(
+    note,
+    DETECTORS.flatMap((detect) => detect(note, patient)),
+  );
+  const spans = resolveOverlaps(note, [...detectedSpans, ...findRepeatedNames(note, detectedSpans)]);
+  const { maskedText, replacements } = assignPlaceholders(note.text, spans);
+
+  const { note: maskedNote, maskedNames } = maskRemainingNames(maskedText, patient);
+  const recordedNames = new Set(
+    replacements.filter(({ kind }) => kind === 'patient').map(({ originalText }) => originalText),
+  );
+  const lateReplacements = [...new Set(maskedNames)]
+    .filter((name) => !recordedNames.has(name))
+    .map((originalText): Replacement => ({
+      placeholder: PATIENT_PLACEHOLDER,
+      originalText,
+      kind: 'patient',
+    }));
+  return {
+    maskedText: maskedNote.text,
+    replacements: [...replacements, ...lateReplacements],
+    candidates: findCandidates(maskedNote),
   };
-  const nameParts = `${patient.fullName} ${patient.preferredName ?? ''}`.trim().split(/\s+/);
-  const isNamePart = (word: string): boolean =>
-    nameParts.some((part) => part.length === word.length && findMatchRanges(word, part).length > 0);
-  const maskedText = text
-    .replace(/[\w.+-]+@[\w.-]+\w/g, (email) => replace(email, 'email'))
-    .replace(/\+?\(?\d[\d ()-]{7,}\d/g, (phone) => replace(phone, 'phone'))
-    .replace(/[\p{L}\p{M}]+/gu, (word) => (isNamePart(word) ? replace(word, 'patient') : word))
-    .replace(/\[patient\](?: \[patient\])+/g, PATIENT_PLACEHOLDER)
-    .replace(/(?<=\p{Ll} )\p{Lu}\p{Ll}+/gu, (name) => replace(name, 'person'));
-  return { maskedText, replacements, candidates: [] };
 }

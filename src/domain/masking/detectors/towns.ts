@@ -1,0 +1,100 @@
+import type { IdentifierSpan } from '../maskingResult';
+import type { Note } from '../text/Note';
+import { followsPhrase, getPreviousWord, hasNameCasing, matchPhrase, type Token } from '../text/tokenize';
+import { WordList } from '../text/WordList';
+import { GIVEN_NAMES } from '../wordLists/givenNames';
+import { MONTHS } from '../wordLists/grammar';
+import { TOWNS } from '../wordLists/towns';
+import {
+  followsRelativeOrRole,
+  followsTitle,
+  isClinicalUse,
+  isNameMaterial,
+  isPersonObject,
+} from './nameContext';
+import { createSpan, extendRun, scanTokens } from './spans';
+
+const MAX_NAME_WORD_COUNT = 3;
+const MIN_UNKNOWN_NAME_LENGTH = 5;
+const PLACE_PREPOSITIONS = new WordList('in near outside into around em en');
+const PLACE_CUES = new WordList(`
+  moved_to move_to moving_to moves_to moved_from back_to back_from relocated_to relocating_to drove_to drive_to
+  driving_to flew_to flying_to fly_to trip_to went_to going_to travel_to travelling_to traveling_to commute_to
+  commutes_to commuting_to originally_from lives_in live_in living_in lived_in grew_up_in born_in town_of
+  village_of mora_em morar_em morava_em morou_em mora_no mora_na mudou_para mudou_pra mudar_para mudar_pra
+  mudanca_para viagem_para viagem_pra viajou_para viajou_pra viajar_para voltar_para voltar_pra voltou_para
+  voltou_de veio_de foi_para foi_pra natural_de nasceu_em cidade_de interior_de bairro bairro_de bairro_do
+  vive_en vivia_en vivir_en mudo_a mudarse_a mudanza_a viaje_a viajo_a viajar_a volver_a_su nacio_en pueblo_de
+  ciudad_de barrio barrio_de traslado_a`);
+const WEAK_PLACE_CUES = new WordList('to from of de para pra a no na do da desde');
+const NAME_PREFIXES = new WordList(`
+  north south east west new port fort lake mount san santa santo sao vila villa rio jardim parque puerto
+  porto monte cerro sierra`);
+const NAME_SUFFIXES = new WordList(
+  'city county falls springs heights beach creek valley bay hills park island',
+);
+const NAME_CONNECTORS = new WordList('de del da do das dos la upon');
+const TOWN_ENDING =
+  /.{3}(?:ville|town|ton|burgh?|borough|bury|ford|field|wood|mouth|chester|shire|wick|dale|polis|landia)$/;
+
+function isListedTown(note: Note, first: Token, last: Token): boolean {
+  const hasCue = PLACE_PREPOSITIONS.has(getPreviousWord(first)) || followsPhrase(first, PLACE_CUES);
+  const hasWeakCue = hasCue || WEAK_PLACE_CUES.has(getPreviousWord(first));
+  if (first !== last) {
+    return hasWeakCue || last.isCapitalized || note.isUncommonWord(first) || note.isUncommonWord(last);
+  }
+  if (note.isUncommonWord(first))
+    return hasCue || (hasWeakCue && !GIVEN_NAMES.has(first.folded) && !isPersonObject(first));
+  if (note.getWordClass(first) === 'allowed' || !note.isContentWord(first)) return false;
+  return hasNameCasing(first)
+    ? hasWeakCue && (hasCue || !GIVEN_NAMES.has(first.folded))
+    : !note.isCased && followsPhrase(first, PLACE_CUES);
+}
+
+function isUnlistedTown(note: Note, first: Token): boolean {
+  const wordClass = note.getWordClass(first);
+  if (wordClass === 'function' || wordClass === 'allowed' || MONTHS.has(first.folded)) return false;
+  const hasPreposition = PLACE_PREPOSITIONS.has(getPreviousWord(first));
+  if (hasNameCasing(first)) {
+    if (followsPhrase(first, PLACE_CUES)) return true;
+    const isCompound =
+      first.next.isAdjacent &&
+      (NAME_PREFIXES.has(first.folded) || NAME_SUFFIXES.has(first.next.folded)) &&
+      first.next.isCapitalized;
+    const isUnusual = note.isUncommonWord(first) || (first.next.isAdjacent && first.next.isCapitalized);
+    return isCompound || (hasPreposition && isUnusual && !GIVEN_NAMES.has(first.folded));
+  }
+  if (first.isUpperCase && note.isCased) return false;
+  if (NAME_PREFIXES.has(first.folded) && first.next.isAdjacent && isNameMaterial(note, first.next))
+    return hasPreposition || WEAK_PLACE_CUES.has(getPreviousWord(first));
+  if (wordClass !== 'unknown' && wordClass !== 'name') return false;
+  if (followsPhrase(first, PLACE_CUES)) return true;
+  if (GIVEN_NAMES.has(first.folded) || first.folded.length < MIN_UNKNOWN_NAME_LENGTH) return false;
+  return (
+    (hasPreposition && !note.isCased) ||
+    (WEAK_PLACE_CUES.has(getPreviousWord(first)) && TOWN_ENDING.test(first.folded))
+  );
+}
+
+function findNextNameWord(note: Note, token: Token): Token | null {
+  const hasConnector = token.next.isAdjacent && NAME_CONNECTORS.has(token.next.folded);
+  const next = hasConnector ? token.next.next : token.next;
+  if (!next.isAdjacent || !note.isContentWord(next) || note.getWordClass(next) === 'allowed') return null;
+  if (token.isCapitalized) return next.isCapitalized && !MONTHS.has(next.folded) ? next : null;
+  const isNameWord =
+    NAME_PREFIXES.has(token.folded) ||
+    (hasConnector ? note.isUncommonWord(next) : NAME_SUFFIXES.has(next.folded));
+  return isNameWord ? next : null;
+}
+
+export function findTowns(note: Note): IdentifierSpan[] {
+  return scanTokens(note.words, (first) => {
+    const listedEnd = matchPhrase(first, TOWNS);
+    const isTown = (listedEnd && isListedTown(note, first, listedEnd)) || isUnlistedTown(note, first);
+    if (!isTown || followsTitle(first) || (followsRelativeOrRole(first) && first.isAdjacent)) return null;
+    const last = extendRun(listedEnd ?? first, MAX_NAME_WORD_COUNT, (current) =>
+      findNextNameWord(note, current),
+    );
+    return isClinicalUse(first) || isClinicalUse(last) ? null : createSpan(first, last, 'place');
+  });
+}

@@ -1,0 +1,26 @@
+import { findPatientNames } from './detectors/patientNames';
+import type { MaskingPatient } from './maskingResult';
+import { PATIENT_PLACEHOLDER, replaceRanges } from './placeholders';
+import { resolveOverlaps } from './resolveOverlaps';
+import { Note } from './text/Note';
+
+/**
+ * Masks the patient's names until none is found. Masking changes the context that tells a name from an ordinary
+ * word, so only this fixed point guarantees that the check at Send accepts an unedited result.
+ */
+export function maskRemainingNames(
+  text: string,
+  patient: MaskingPatient,
+): { note: Note; maskedNames: string[] } {
+  const maskedNames: string[] = [];
+  let note = new Note(text);
+  for (;;) {
+    const spans = resolveOverlaps(note, findPatientNames(note, patient)).filter(
+      ({ kind }) => kind === 'patient',
+    );
+    if (spans.length === 0) return { note, maskedNames };
+    const currentText = note.text;
+    for (const { start, end } of spans) maskedNames.push(currentText.slice(start, end));
+    note = new Note(replaceRanges(currentText, spans, () => PATIENT_PLACEHOLDER));
+  }
+}

@@ -1,0 +1,45 @@
+import { detectLanguage, type NoteLanguage } from '../../recordReview/detectLanguage';
+import { classifyWord, type WordClass } from './classifyWord';
+import { foldInPlace, tokenize, type Token } from './tokenize';
+
+const MIN_CAPITALIZED_WORD_COUNT = 2;
+
+/** The analysis of one text that all detectors share. */
+export class Note {
+  /** Has the same offsets as `text`. */
+  readonly foldedText: string;
+  readonly tokens: Token[];
+  readonly words: Token[];
+  readonly language: NoteLanguage;
+  /** False for dictated and all-capitals notes, where letter case says nothing about a word. */
+  readonly isCased: boolean;
+  private readonly classesByWord = new Map<string, WordClass>();
+
+  constructor(readonly text: string) {
+    this.foldedText = foldInPlace(text);
+    this.tokens = tokenize(text);
+    this.words = this.tokens.filter((token) => token.type === 'word');
+    this.language = detectLanguage(text);
+    this.isCased = this.words.filter((word) => word.isCapitalized).length >= MIN_CAPITALIZED_WORD_COUNT;
+  }
+
+  /** Returns null for digits, placeholders and boundaries. */
+  getWordClass(token: Token): WordClass | null {
+    if (token.type !== 'word') return null;
+    // The first half of "don't" or "won't".
+    if (token.next.folded === 't' && /^['’]$/.test(token.next.separator)) return 'function';
+    const wordClass = this.classesByWord.get(token.folded) ?? classifyWord(token.folded, this.language);
+    this.classesByWord.set(token.folded, wordClass);
+    return wordClass;
+  }
+
+  /** True for a word that has no meaning other than a name, or that no list holds. */
+  isUncommonWord(token: Token): boolean {
+    const wordClass = this.getWordClass(token);
+    return wordClass === 'name' || wordClass === 'unknown';
+  }
+
+  isContentWord(token: Token): boolean {
+    return token.type === 'word' && this.getWordClass(token) !== 'function';
+  }
+}

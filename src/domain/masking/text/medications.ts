@@ -1,0 +1,30 @@
+import { MEDICATION_NAMES } from '../wordLists/medicationNames';
+
+// Stems of international nonproprietary names, which cover drugs that the list lacks.
+const GENERIC_NAME_ENDING =
+  /.{2}(?:azepam|zolam|oxetin|faxin|triptilin|pramin|apin|peridon|peridol|prazol|azin|olol|pril|sartan|statin|barbital|codon|glutid|cilin|triptan|afil)$/;
+const NON_MEDICATION_KEY = /^(?:magazin|amazin|[a-z]+[^nztc]apin|capril)$/;
+
+let genericNamesByKey: Map<string, string> | null = null;
+
+/** Reduces "sertraline" and "sertralina" to one key. */
+function getSpellingKey(foldedWord: string): string {
+  return foldedWord
+    .replace(/ph/g, 'f')
+    .replace(/([tc])h/g, '$1')
+    .replace(/y/g, 'i')
+    .replace(/(.)\1/g, '$1')
+    .replace(/(?<=.{5})[aeo]$/, '');
+}
+
+/** Returns one value for all generic, brand and translated names of a medication, or null for another word. */
+export function identifyMedication(foldedWord: string): string | null {
+  genericNamesByKey ??= new Map(
+    MEDICATION_NAMES.trim()
+      .split(/\s+/)
+      .flatMap((entry) => entry.split('/').map((name) => [getSpellingKey(name), entry] as const)),
+  );
+  const key = getSpellingKey(foldedWord);
+  const isGenericName = GENERIC_NAME_ENDING.test(key) && !NON_MEDICATION_KEY.test(key);
+  return genericNamesByKey.get(key) ?? (isGenericName ? key : null);
+}
