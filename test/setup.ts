@@ -11,5 +11,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 0 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
+// With a global Buffer, this package takes Expo's UTF-8-only TextDecoder for Node's and throws at import.
+// A phone has no Buffer, so loading it without one also tests the code that runs there.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = globalThis;
+  Object.assign(globalThis, { Buffer: undefined });
+  const encodingModule = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  Object.assign(globalThis, { Buffer });
+  return encodingModule;
+});
 
 configure({ asyncUtilTimeout: 15_000 });

@@ -29,6 +29,7 @@
 }
 .phone :is(input, textarea) {
   outline: none;
+  text-overflow: ellipsis;
 }
 
 .status-bar,

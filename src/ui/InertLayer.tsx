@@ -23,6 +23,6 @@ export function InertLayer({ isInert, isInvisible, children }: InertLayerProps):
 const styles = StyleSheet.create({
   layer: { flex: 1 },
   inert: { pointerEvents: 'none' },
-  // `display: none` would destroy the native views, and with them the text of uncontrolled inputs.
+  // `display: none` would destroy the native views, and with them scroll positions and a running WebView.
   invisible: { opacity: 0 },
 });

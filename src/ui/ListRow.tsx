@@ -44,7 +44,12 @@ export function ListRow(props: ListRowProps): ReactNode {
     <>
       {leading}
       <Column isFlexible style={styles.texts}>
-        <Text weight={isEmphasized ? 'semibold' : 'regular'} color={titleColor} style={styles.text}>
+        <Text
+          weight={isEmphasized ? 'semibold' : 'regular'}
+          color={titleColor}
+          numberOfLines={isLargeText ? undefined : 3}
+          style={styles.text}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (

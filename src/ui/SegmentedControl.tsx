@@ -43,6 +43,7 @@ export function SegmentedControl<Value>({
                 weight={isSelected ? 'semibold' : 'medium'}
                 color={isSelected ? 'text' : 'textSecondary'}
                 isCentered
+                maxScale={1.6}
               >
                 {option.label}
               </Text>

@@ -9,7 +9,8 @@ import { createTextStyle } from './theme/typography';
 
 export type TextInputHandle = NativeTextInput;
 
-export interface TextInputProps extends NativeTextInputProps {
+/** Always controlled: see `useTextInputBinding` for why `defaultValue` loses text. */
+export interface TextInputProps extends Omit<NativeTextInputProps, 'defaultValue'> {
   'aria-label': string;
   ref?: Ref<TextInputHandle>;
 }

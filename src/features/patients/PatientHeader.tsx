@@ -14,6 +14,9 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/tokens';
 import { useContactActions } from './useContactActions';
 
+// A longer name in the title size would push the timeline off the screen.
+const MAX_TITLE_LENGTH = 48;
+
 export function PatientHeader({ patient }: { patient: Patient }): ReactNode {
   const formatter = useFormatter();
   const today = toCalendarDate(useCurrentTime());
@@ -30,7 +33,11 @@ export function PatientHeader({ patient }: { patient: Patient }): ReactNode {
       <Row gap="md">
         <Avatar name={fullName} size={60} />
         <Column isFlexible>
-          <Text role="heading" variant="title">
+          <Text
+            role="heading"
+            variant={fullName.length > MAX_TITLE_LENGTH ? 'body' : 'title'}
+            weight="semibold"
+          >
             {fullName}
           </Text>
           <Row isWrapping>

@@ -21,7 +21,7 @@ export function AutoLockRow(): ReactNode {
 
   async function chooseDelay(): Promise<void> {
     const delaySec = await dialogs.askOption({
-      title: 'Lock after leaving the app for',
+      title: 'Lock when away for',
       options: DELAYS_SEC.map((value) => ({ value, label: formatDelay(value) })),
       selectedValue: autoLockSec,
     });
