@@ -1,9 +1,7 @@
 import type { PDFPage } from 'pdf-lib';
 import { MAX_PDF_PAGE_COUNT } from '../src/domain/pdfFile';
 import type { PdfEvent, PdfTask } from '../src/domain/pdfMessages';
-
-// Most test files open no PDF, and loading pdf-lib would slow each of them.
-const loadPdfLib = () => jest.requireActual<typeof import('pdf-lib')>('pdf-lib');
+import { loadPdfLib } from '../src/domain/reports/loadPdfLib';
 
 /** Reads only what pdf-lib's `drawText` writes with a standard font: one hexadecimal string per line. */
 function readPageText(page: PDFPage) {

@@ -34,8 +34,11 @@ function createPickedFile({ uri, name, size }: DocumentPickerResponse): PickedFi
         files: [{ uri, fileName: 'import' }],
         destination: 'cachesDirectory',
       });
-      if (result.status === 'error')
-        throw new Error(`keepLocalCopy failed for a file with byteCount ${size}`);
+      if (result.status === 'error') {
+        // copyError can quote the file's name, so only the reason that callers act on is passed along.
+        const reason = /ENOSPC|enough space/i.test(result.copyError) ? 'ENOSPC' : 'an unknown error';
+        throw new Error(`keepLocalCopy failed with ${reason} for a file with byteCount ${size}`);
+      }
       copyUri = result.localUri;
       return copyUri;
     },

@@ -16,10 +16,15 @@ function hasTrailer(bytes: Uint8Array): boolean {
   return trailerOffset !== -1 && !/\d+ \d+ obj/.test(tail.slice(trailerOffset));
 }
 
+export function checkPdfSize(byteCount: number): PdfRefusal | null {
+  if (byteCount === 0) return 'empty';
+  return byteCount > MAX_PDF_BYTE_COUNT ? 'tooLarge' : null;
+}
+
 /** The checks that need no parser. pdf.js would open some truncated files and omit their missing text. */
 export function checkPdfBytes(bytes: Uint8Array): PdfRefusal | null {
-  if (bytes.length === 0) return 'empty';
-  if (bytes.length > MAX_PDF_BYTE_COUNT) return 'tooLarge';
+  const sizeRefusal = checkPdfSize(bytes.length);
+  if (sizeRefusal) return sizeRefusal;
   if (!String.fromCharCode(...bytes.subarray(0, HEADER_SEARCH_BYTE_COUNT)).includes('%PDF-')) return 'notPdf';
   return hasTrailer(bytes) ? null : 'truncated';
 }

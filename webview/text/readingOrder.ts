@@ -11,9 +11,16 @@ export interface Block {
 
 const MAX_LINE_DISTANCE_EM = 5;
 
-function continuesBlock(block: Block, line: Line): boolean {
-  const distance = line.baseline - block.bottom;
-  return distance > 0 && distance < MAX_LINE_DISTANCE_EM * line.fontSize && getHorizontalGap(block, line) < 0;
+function continuesBlock(block: Block, line: Line, pageLines: readonly Line[]): boolean {
+  const distanceEm = (line.baseline - block.bottom) / line.fontSize;
+  if (distanceEm <= 0 || distanceEm > MAX_LINE_DISTANCE_EM || getHorizontalGap(block, line) >= 0)
+    return false;
+  // A line that is drawn at another time can belong between the two.
+  const top = block.bottom + line.fontSize / 2;
+  const bottom = line.baseline - line.fontSize / 2;
+  return !pageLines.some(
+    (other) => other.baseline > top && other.baseline < bottom && getHorizontalGap(other, line) < 0,
+  );
 }
 
 function createBlocks(lines: readonly Line[]): Block[] {
@@ -21,7 +28,7 @@ function createBlocks(lines: readonly Line[]): Block[] {
   for (const line of lines) {
     const { left, right, baseline, fontSize } = line;
     const block = blocks.at(-1);
-    if (block && continuesBlock(block, line)) {
+    if (block && continuesBlock(block, line, lines)) {
       block.lines.push(line);
       block.left = Math.min(block.left, left);
       block.right = Math.max(block.right, right);

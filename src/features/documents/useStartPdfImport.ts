@@ -1,4 +1,7 @@
-// SEAM: replaced by its feature.
-export function useStartPdfImport(): (patientId?: string) => Promise<void> {
-  return async () => undefined;
+import { useNavigation } from '@react-navigation/native';
+
+/** The import screen opens the picker itself, so that a lock while the picker is open returns to the import. */
+export function useStartPdfImport(): (patientId?: string) => void {
+  const navigation = useNavigation();
+  return (patientId) => navigation.navigate('DocumentImport', { patientId });
 }
