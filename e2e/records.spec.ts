@@ -16,7 +16,7 @@ test('turns the notes of a new session into a record with the names restored', a
   ).toBeVisible();
   await sendText(preview);
   await preview.pressButton('Accept');
-  await preview.pressButton(/^SOAP record/);
+  await preview.pressButton(/With AI/);
 
   await expect(preview.getText('The patient argued with her sister Marta.')).toBeVisible();
 });

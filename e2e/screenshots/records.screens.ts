@@ -16,8 +16,10 @@ test('AI settings', async ({ preview }) => {
   await fillAiSettings(preview);
   await preview.pressButton('Save');
   await preview.pressButton(/^AI structuring/);
+  await captureState(preview, 'ai-settings-saved');
   await preview.pressButton('Test connection');
   await captureState(preview, 'ai-settings-tested');
+  await preview.pressButton('OK');
   await preview.selectPanelOption('AI failure', 'Wrong model or address');
   await preview.pressButton('Test connection');
   await captureState(preview, 'ai-settings-failed');
@@ -63,7 +65,7 @@ test('AI result', async ({ preview }) => {
   await preview.pressButton('Accept');
   await captureState(preview, 'record-flag-confirmation');
   await preview.pressButton('Accept anyway');
-  await preview.pressButton(/^SOAP record/);
+  await preview.pressButton(/With AI/);
   await captureState(preview, 'record-detail');
   await preview.pressButton('Edit');
   await captureState(preview, 'record-edit');

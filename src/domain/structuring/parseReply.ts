@@ -6,8 +6,11 @@ type TextEntry = [key: string, text: string];
 
 /** Models that ignore the schema wrap the object in a code fence or a sentence. */
 function findJsonObject(replyText: string): object | null {
-  const value = parseJson(replyText.slice(replyText.indexOf('{'), replyText.lastIndexOf('}') + 1));
-  return typeof value === 'object' ? value : null;
+  const objectText = replyText.slice(replyText.indexOf('{'), replyText.lastIndexOf('}') + 1);
+  const value = parseJson(objectText);
+  if (typeof value !== 'object' || value === null) return null;
+  const isPartOfProse = Object.keys(value).length === 0 && objectText !== replyText.trim();
+  return isPartOfProse ? null : value;
 }
 
 function listTextEntries(value: object): TextEntry[] {

@@ -3,7 +3,6 @@ import { usePreventRemove } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 import {
   aiConnectionSchema,
   type AiConnection,
@@ -20,7 +19,7 @@ import { Text } from '../../ui/Text';
 import { useSingleFlight } from '../../ui/useSingleFlight';
 import { useSettings } from '../storage/StorageContext';
 import { AiConnectionFields } from './AiConnectionFields';
-import { RequestFailureCard, RequestSuccessCard } from './RequestOutcomeCard';
+import { TEST_FAILURE_TEXTS } from './failureTexts';
 import { useAiSettingsActions } from './useAiSettingsActions';
 import { useAiSetup } from './useAiSetup';
 import { useIsOnline } from './useIsOnline';
@@ -43,8 +42,10 @@ export function AiSettingsScreen({ navigation }: ScreenProps<'AiSettings'>): Rea
     resolver: zodResolver(aiConnectionSchema),
   });
 
-  // A test result describes only the values that were tested.
-  const handleChange = useEffectEvent(resetRequest);
+  // An edit cancels a running test, whose outcome would describe the old values.
+  const handleChange = useEffectEvent(() => {
+    if (state.status === 'sending') resetRequest();
+  });
   useEffect(() => form.subscribe({ formState: { values: true }, callback: () => handleChange() }), [form]);
 
   usePreventRemove(form.formState.isDirty, async ({ data }) => {
@@ -68,11 +69,14 @@ export function AiSettingsScreen({ navigation }: ScreenProps<'AiSettings'>): Rea
     })(),
   );
 
-  async function testConnection(): Promise<void> {
-    await form.handleSubmit(({ apiKey, ...endpoint }) => {
-      Keyboard.dismiss();
-      void sendRequest({ endpoint, typedKey: apiKey, template: 'FREE', text: TEST_TEXT });
-    })();
+  async function testConnection({ apiKey, ...endpoint }: AiConnection): Promise<void> {
+    const outcome = await sendRequest({ endpoint, typedKey: apiKey, template: 'FREE', text: TEST_TEXT });
+    if (!outcome) return;
+    await dialogs.showMessage(
+      outcome.status === 'succeeded'
+        ? { title: 'Connection works', message: `${outcome.result.model} answered.` }
+        : TEST_FAILURE_TEXTS[outcome.failure],
+    );
   }
 
   const header = (
@@ -84,21 +88,15 @@ export function AiSettingsScreen({ navigation }: ScreenProps<'AiSettings'>): Rea
   );
   const footer = (
     <>
-      {state.status === 'failed' && <RequestFailureCard failure={state.failure} isConnectionTest />}
-      {state.status === 'succeeded' && <RequestSuccessCard model={state.result.model} />}
-      {(state.status === 'idle' || state.status === 'sending') && (
-        <Text variant="caption" color="textSecondary" isCentered>
-          {isOnline
-            ? 'The test sends a fixed sentence and no notes.'
-            : 'You’re offline. Connect to run the test.'}
-        </Text>
-      )}
+      <Text variant="caption" color="textSecondary" isCentered maxScale={1.6}>
+        {isOnline ? 'The test sends fixed text and no notes.' : 'You’re offline. Connect to run the test.'}
+      </Text>
       <Button
         label="Test connection"
         variant="secondary"
         isDisabled={!isOnline}
         isBusy={state.status === 'sending'}
-        onPress={testConnection}
+        onPress={() => form.handleSubmit(testConnection)()}
       />
     </>
   );

@@ -9,10 +9,10 @@ import { findAiKey } from './aiKey';
 
 export type RequestFailure = StructuringFailure | 'keyMissing' | 'keyUnreadable';
 
-export type RequestState =
-  | { status: 'idle' | 'sending' }
-  | { status: 'succeeded'; result: StructuringResult }
-  | { status: 'failed'; failure: RequestFailure };
+export type RequestOutcome =
+  { status: 'succeeded'; result: StructuringResult } | { status: 'failed'; failure: RequestFailure };
+
+type RequestState = RequestOutcome | { status: 'idle' | 'sending' };
 
 interface RequestParameters {
   endpoint: AiEndpoint;
@@ -24,8 +24,8 @@ interface RequestParameters {
 
 export interface StructuringRequest {
   state: RequestState;
-  /** Resolves null after a failure or a cancellation. Never rejects. */
-  sendRequest(parameters: RequestParameters): Promise<StructuringResult | null>;
+  /** Resolves null after a cancellation. Never rejects. */
+  sendRequest(parameters: RequestParameters): Promise<RequestOutcome | null>;
   /** Cancels a request in flight, and forgets the last outcome. */
   resetRequest(): void;
 }
@@ -34,7 +34,7 @@ async function executeRequest(
   { secureStore, createStructuringService }: Services,
   { endpoint, typedKey, template, text }: RequestParameters,
   signal: AbortSignal,
-): Promise<RequestState> {
+): Promise<RequestOutcome> {
   let apiKey: string | null;
   try {
     apiKey = typedKey || (await findAiKey(secureStore, findHost(endpoint.baseUrl)));
@@ -58,7 +58,7 @@ export function useStructuringRequest(): StructuringRequest {
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  async function sendRequest(parameters: RequestParameters): Promise<StructuringResult | null> {
+  async function sendRequest(parameters: RequestParameters): Promise<RequestOutcome | null> {
     if (controllerRef.current) return null;
     const controller = (controllerRef.current = new AbortController());
     setState({ status: 'sending' });
@@ -66,7 +66,7 @@ export function useStructuringRequest(): StructuringRequest {
     if (controller.signal.aborted) return null;
     controllerRef.current = null;
     setState(outcome);
-    return outcome.status === 'succeeded' ? outcome.result : null;
+    return outcome;
   }
 
   function resetRequest(): void {

@@ -41,10 +41,10 @@ function AiSheet({ source }: { source: SheetSource }): ReactNode {
   async function sendText(sourceText: string): Promise<void> {
     const submission = await sheetForm.validateForm();
     if (!submission || !setup.endpoint || (source.draft && !(await confirmReplacement()))) return;
-    const reply = await sendRequest({ endpoint: setup.endpoint, template, text: sourceText });
-    if (!reply) return;
+    const outcome = await sendRequest({ endpoint: setup.endpoint, template, text: sourceText });
+    if (outcome?.status !== 'succeeded') return;
     const { replacements } = submission.fields;
-    const values = createGeneratedRecordValues({ template, sourceText, replacements }, reply);
+    const values = createGeneratedRecordValues({ template, sourceText, replacements }, outcome.result);
     const isStored = await submission.commit((transaction, now) =>
       saveDraft(transaction, source.draftKey, values, now),
     );

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { cleanText, MAX_TEXT_LENGTH } from '../../../domain/structuring/outgoingText';
 import { Card } from '../../../ui/Card';
 import { useFormatter } from '../../../ui/FormatterProvider';
-import { Row } from '../../../ui/Layout';
+import { Column, Row } from '../../../ui/Layout';
 import { Text } from '../../../ui/Text';
 import { TextInput } from '../../../ui/TextInput';
 import { Touchable } from '../../../ui/Touchable';
@@ -18,6 +18,8 @@ import type { SheetForm } from './sheetForm';
 
 interface OutgoingTextCardProps {
   sheetForm: SheetForm;
+  /** The destination, or null until AI is set up. */
+  host: string | null;
   isEditing: boolean;
   onEditingChange: (isEditing: boolean) => void;
 }
@@ -37,6 +39,7 @@ function OutgoingTextInput({ form }: Pick<SheetForm, 'form'>): ReactNode {
 
 export function OutgoingTextCard({
   sheetForm,
+  host,
   isEditing,
   onEditingChange,
 }: OutgoingTextCardProps): ReactNode {
@@ -47,9 +50,16 @@ export function OutgoingTextCard({
   return (
     <Card>
       <Row>
-        <Text variant="secondary" weight="semibold" color="textSecondary" style={styles.title}>
-          Only this text leaves your phone
-        </Text>
+        <Column isFlexible>
+          <Text variant="secondary" weight="semibold" color="textSecondary">
+            Only this text leaves your phone
+          </Text>
+          {host !== null && (
+            <Text variant="caption" color="textSecondary" maxScale={1.4}>
+              To {host}
+            </Text>
+          )}
+        </Column>
         <CardAction
           label={isEditing ? 'Finish editing' : 'Edit text'}
           icon={isEditing ? Check : PenLine}
@@ -71,8 +81,7 @@ export function OutgoingTextCard({
           isTabular
           style={styles.count}
         >
-          {length.toLocaleString(formatter.locale.languageTag)} /{' '}
-          {MAX_TEXT_LENGTH.toLocaleString(formatter.locale.languageTag)}
+          {formatter.formatInteger(length)} / {formatter.formatInteger(MAX_TEXT_LENGTH)}
         </Text>
       </Row>
     </Card>
@@ -80,7 +89,6 @@ export function OutgoingTextCard({
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1 },
-  text: { minHeight: 144 },
+  text: { minHeight: 120 },
   count: { marginLeft: 'auto' },
 });

@@ -3,23 +3,24 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { RECORD_TEMPLATES, TEMPLATE_LABELS, type RecordTemplate } from '../../../domain/clinicalRecord';
 import type { Patient } from '../../../domain/patient';
 import { cleanText, prepareOutgoingText } from '../../../domain/structuring/outgoingText';
 import { Banner } from '../../../ui/Banner';
-import { Checkbox } from '../../../ui/Checkbox';
+import { Button } from '../../../ui/Button';
 import { Header } from '../../../ui/Header';
 import { useDialogs } from '../../../ui/overlay/useDialogs';
 import { ScrollScreen } from '../../../ui/Screen';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { useSingleFlight } from '../../../ui/useSingleFlight';
-import { RequestFailureCard } from '../../ai/RequestOutcomeCard';
 import type { AiSetup } from '../../ai/useAiSetup';
 import type { RequestFailure } from '../../ai/useStructuringRequest';
 import { RestoredDraftBanner } from '../../forms/DraftIndicators';
 import { useLeaveGuard } from '../../forms/useLeaveGuard';
 import { MaskingLists } from './MaskingLists';
 import { OutgoingTextCard } from './OutgoingTextCard';
+import { RequestFailureCard } from './RequestFailureCard';
 import { SendFooter } from './SendFooter';
 import type { SheetForm } from './sheetForm';
 
@@ -40,16 +41,17 @@ interface ReviewStepProps {
 export function ReviewStep(props: ReviewStepProps): ReactNode {
   const { patient, sheetForm, setup, template, failure, onTemplateChange, onOpenUnfinishedRecord, onSend } =
     props;
-  const { form, writer, isReviewed, setIsReviewed, updateMasking } = sheetForm;
+  const { form, writer, updateMasking } = sheetForm;
   const navigation = useNavigation();
   const dialogs = useDialogs();
   const [isEditing, setIsEditing] = useState(() => cleanText(form.getValues('maskedText')) === '');
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   useLeaveGuard(writer);
 
   const [sendText] = useSingleFlight(async () => {
     const { text, needsReview } = prepareOutgoingText(form.getValues('maskedText'), patient);
-    if (!needsReview) return onSend(text);
     setIsEditing(false);
+    if (!needsReview) return onSend(text);
     updateMasking({ maskedText: text });
     await dialogs.showMessage({
       title: 'Nothing was sent',
@@ -59,12 +61,17 @@ export function ReviewStep(props: ReviewStepProps): ReactNode {
   });
 
   const openSettings = (): void => navigation.navigate('AiSettings');
+  // Above the keyboard of a small phone, the whole footer would leave no room for the text.
+  const footer =
+    isEditing && isKeyboardVisible ? (
+      <Button label="Done" variant="secondary" isCompact onPress={() => setIsEditing(false)} />
+    ) : (
+      <SendFooter sheetForm={sheetForm} setup={setup} onSend={sendText} onOpenSettings={openSettings} />
+    );
   return (
     <ScrollScreen
       header={<Header title="Structure with AI" backLabel="Cancel" onBack={navigation.goBack} />}
-      footer={
-        <SendFooter sheetForm={sheetForm} setup={setup} onSend={sendText} onOpenSettings={openSettings} />
-      }
+      footer={footer}
     >
       {failure && <RequestFailureCard failure={failure} onOpenSettings={openSettings} />}
       {onOpenUnfinishedRecord && (
@@ -94,9 +101,13 @@ export function ReviewStep(props: ReviewStepProps): ReactNode {
         icon={TriangleAlert}
         message="Remove names, documents and other identifiers before sending."
       />
-      <OutgoingTextCard sheetForm={sheetForm} isEditing={isEditing} onEditingChange={setIsEditing} />
+      <OutgoingTextCard
+        sheetForm={sheetForm}
+        host={setup.host}
+        isEditing={isEditing}
+        onEditingChange={setIsEditing}
+      />
       {!isEditing && <MaskingLists sheetForm={sheetForm} />}
-      <Checkbox label="I removed identifiers" isChecked={isReviewed} onChange={setIsReviewed} />
     </ScrollScreen>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { formatCount } from '../../../domain/text';
 import { cleanText, MAX_TEXT_LENGTH, MIN_TEXT_LENGTH } from '../../../domain/structuring/outgoingText';
+import { formatCount } from '../../../domain/text';
 import { Button } from '../../../ui/Button';
+import { Checkbox } from '../../../ui/Checkbox';
 import { Row } from '../../../ui/Layout';
 import { Text } from '../../../ui/Text';
 import type { AiSetup } from '../../ai/useAiSetup';
@@ -28,14 +29,19 @@ export function SendFooter({ sheetForm, setup, onSend, onOpenSettings }: SendFoo
     if (length < MIN_TEXT_LENGTH) return `Write at least ${MIN_TEXT_LENGTH} characters to send.`;
     if (length > MAX_TEXT_LENGTH)
       return `Remove ${formatCount(length - MAX_TEXT_LENGTH, 'character')} to send.`;
-    return sheetForm.isReviewed ? null : `Tick the box above to send to ${setup.host}.`;
+    return sheetForm.isReviewed ? null : 'Tick the box above to send.';
   }
 
   const disabledReason = findDisabledReason();
   return (
     <>
+      <Checkbox
+        label="I removed identifiers"
+        isChecked={sheetForm.isReviewed}
+        onChange={sheetForm.setIsReviewed}
+      />
       <Text variant="caption" color="textSecondary" isCentered maxScale={1.6} aria-live="polite">
-        {disabledReason ?? `Sends to ${setup.host}`}
+        {disabledReason ?? 'You’ll read the result before it is saved.'}
       </Text>
       <Row>
         {isKeyMissing && (
