@@ -240,8 +240,8 @@ describe('the draft of the edited text', () => {
     expect(screen.getByText(`${MASKED_NOTES} Slept well.`)).toBeOnTheScreen();
   });
 
-  it('is shown again after the result is discarded', async () => {
-    await renderAppWithAi();
+  it('returns after the result is discarded', async () => {
+    const { database } = await renderAppWithAi();
     await openAiSheet();
     await editText(EDITED_TEXT);
     await sendText();
@@ -251,5 +251,6 @@ describe('the draft of the edited text', () => {
     await pressButton('Discard record');
 
     expect(await screen.findByText(EDITED_TEXT)).toBeOnTheScreen();
+    expect(await listDraftFormNames(database)).toEqual(['aiSheet']);
   });
 });

@@ -54,13 +54,18 @@ function AiSheet({ source }: { source: SheetSource }): ReactNode {
     resetRequest();
   }
 
+  async function returnToReview(): Promise<void> {
+    await sheetForm.reinstateDraft();
+    setResult(null);
+  }
+
   if (result) {
     return (
       <NewRecordEditor
         source={source}
         initialValues={result.values}
         isDraftWriteDue={!result.isStored}
-        onDiscarded={() => setResult(null)}
+        onDiscarded={returnToReview}
       />
     );
   }

@@ -27,6 +27,8 @@ export interface SheetForm extends DraftForm<SheetValues, SheetValues> {
   setIsReviewed(isReviewed: boolean): void;
   /** Call it only while the text input is unmounted, because that input is uncontrolled. */
   updateMasking(changes: Partial<MaskingResult>): void;
+  /** Stores the edits as a draft again, after storing a result deleted that draft. */
+  reinstateDraft(): Promise<void>;
 }
 
 export async function loadSheetSource(
@@ -74,5 +76,6 @@ export function useSheetForm({ patient, notesText, sheetDraftKey, sheetDraft }: 
     if (maskedText !== undefined) form.setValue('maskedText', maskedText);
   }
 
-  return { ...draftForm, wasDraftStale, isReviewed, setIsReviewed, updateMasking };
+  const reinstateDraft = (): Promise<void> => writer.resetBaseValues(baseValues);
+  return { ...draftForm, reinstateDraft, wasDraftStale, isReviewed, setIsReviewed, updateMasking };
 }
