@@ -16,7 +16,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 jest.mock('@exodus/bytes/encoding-lite.js', () => {
   const { Buffer } = globalThis;
   Object.assign(globalThis, { Buffer: undefined });
-  const encodingModule = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  let encodingModule: unknown;
+  // Other entry points of the package may have cached its platform check already.
+  jest.isolateModules(() => {
+    encodingModule = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  });
   Object.assign(globalThis, { Buffer });
   return encodingModule;
 });
