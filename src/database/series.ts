@@ -85,20 +85,17 @@ export async function listChangeableOccurrences(
   return rows.map((row) => ({ ...row, isPaid: row.isPaid === 1 }));
 }
 
-export function updateOccurrenceSlots(
+/** One statement, because each statement on a phone is a call into native code. */
+export async function updateOccurrenceSlots(
   database: Database,
   occurrences: readonly Occurrence[],
   now: number,
 ): Promise<void> {
-  return runInTransaction(database, async (transaction) => {
-    for (const { id, startsAt, durationMin } of occurrences) {
-      await transaction
-        .updateTable('sessions')
-        .set({ startsAt, durationMin, updatedAt: now })
-        .where('id', '=', id)
-        .execute();
-    }
-  });
+  const slots = occurrences.map(({ id, startsAt, durationMin }) => sql`(${id}, ${startsAt}, ${durationMin})`);
+  await sql`
+    UPDATE sessions SET startsAt = slot.column2, durationMin = slot.column3, updatedAt = ${now}
+    FROM (VALUES ${sql.join(slots)}) AS slot WHERE sessions.id = slot.column1
+  `.execute(database);
 }
 
 /** Where a series ends, and what an extension copies. */

@@ -1,5 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, openNewSession, openTimelineEntry, pressButton } from '../../../test/actions';
+import {
+  fillField,
+  openNewSession,
+  openTimelineEntry,
+  pressButton,
+  pressControl,
+} from '../../../test/actions';
+import { beginManualRecord } from '../../../test/aiActions';
 import { addPatient, addRecord, addSession, TEST_NOW } from '../../../test/builders';
 import { renderApp } from '../../../test/renderApp';
 import { listSessions } from '../../../test/seriesBuilders';
@@ -40,16 +47,44 @@ describe('notes on an elapsed scheduled session', () => {
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Slept well.');
     expect(await listSessions(database)).toMatchObject([{ status: 'scheduled' }]);
   });
+});
 
-  it('ask on the way to a record too', async () => {
-    await renderApp({
-      seed: async (database) => addSession(database, await addPatient(database), { status: 'scheduled' }),
+describe('saving a record', () => {
+  async function saveRecord() {
+    await fillField('Subjective', 'Sleeps better.');
+    await pressButton('Save record');
+    await screen.findByText('Record saved');
+  }
+
+  it('stores the attendance that was asked on the way', async () => {
+    const { database } = await renderApp({
+      seed: async (seedDatabase) =>
+        addSession(seedDatabase, await addPatient(seedDatabase, { feeCents: 14_000 }), {
+          status: 'scheduled',
+        }),
     });
     await openTimelineEntry();
 
-    await pressButton('Structure with AI');
+    await pressButton('Write a record by hand');
+    await pressButton(/^SOAP/);
+    await pressButton('Done');
+    await saveRecord();
 
-    expect(await screen.findByText('Did this session take place?')).toBeOnTheScreen();
+    expect(await listSessions(database)).toMatchObject([{ status: 'done', feeCents: 14_000 }]);
+  });
+
+  it('leaves no draft of a new series', async () => {
+    const { database } = await renderApp({ seed: addPatient });
+    await openNewSession();
+    await pressButton(/^Repeat/);
+    await pressControl('radio', 'Weekly');
+
+    await beginManualRecord('SOAP');
+    await saveRecord();
+    await pressButton('Back');
+    await screen.findByRole('button', { name: 'New session' });
+
+    expect(await database.selectFrom('drafts').select('formName').execute()).toEqual([]);
   });
 });
 
