@@ -11,6 +11,7 @@ const TEXT_GAP = 6;
 // SVG positions text by its baseline, which lies this far below the visual center.
 const BASELINE_OFFSET = CHART_FONT_SIZE * 0.36;
 const BAND_LABEL_WIDTH = 80;
+const MIN_LABEL_CLEARANCE = 9;
 const MIN_MIDDLE_TICK_DAY_COUNT = 6;
 
 /** The attributes of an SVG text element. `y` is the baseline. */
@@ -64,16 +65,30 @@ function measureClearance(points: readonly ChartPoint[], startX: number, endX: n
   return Math.min(...distances);
 }
 
-/** Puts the label on the side of the band where the line is farther away. */
+/** Puts the label on the side where the line is farther away, and off center when the line crosses both sides. */
 function positionBandLabel(band: ChartRectangle, points: readonly ChartPoint[]): ChartTextPosition {
-  const centerY = band.y + band.height / 2;
   const endX = band.x + band.width;
-  const startClearance = measureClearance(points, band.x, band.x + BAND_LABEL_WIDTH, centerY);
-  const endClearance = measureClearance(points, endX - BAND_LABEL_WIDTH, endX, centerY);
-  const y = centerY + BASELINE_OFFSET;
-  return startClearance > endClearance
-    ? { x: band.x + TEXT_GAP, y, textAnchor: 'start' }
-    : { x: endX - TEXT_GAP, y, textAnchor: 'end' };
+
+  function listCandidates(y: number): { position: ChartTextPosition; clearance: number }[] {
+    return [
+      {
+        position: { x: endX - TEXT_GAP, y: y + BASELINE_OFFSET, textAnchor: 'end' },
+        clearance: measureClearance(points, endX - BAND_LABEL_WIDTH, endX, y),
+      },
+      {
+        position: { x: band.x + TEXT_GAP, y: y + BASELINE_OFFSET, textAnchor: 'start' },
+        clearance: measureClearance(points, band.x, band.x + BAND_LABEL_WIDTH, y),
+      },
+    ];
+  }
+
+  const centeredCandidates = listCandidates(band.y + band.height / 2);
+  const edgeYs = [band.y + CHART_FONT_SIZE / 2, band.y + band.height - CHART_FONT_SIZE / 2];
+  const candidates = centeredCandidates.some(({ clearance }) => clearance >= MIN_LABEL_CLEARANCE)
+    ? centeredCandidates
+    : edgeYs.flatMap(listCandidates);
+  return candidates.reduce((best, candidate) => (candidate.clearance > best.clearance ? candidate : best))
+    .position;
 }
 
 /** Lays out `series` in an SVG of `width` by `height`. The horizontal axis is proportional to time. */

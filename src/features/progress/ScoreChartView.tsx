@@ -28,7 +28,7 @@ function ChartDrawing({ series, width }: { series: ScoreSeries; width: number })
     fontFamily: createTextStyle('caption', 'regular', 1).fontFamily,
   };
   return (
-    <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${CHART_HEIGHT}`} aria-hidden>
+    <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${CHART_HEIGHT}`}>
       {chart.bands.map(({ label, rectangle, isShaded, labelPosition }) => (
         <G key={label}>
           <Rect {...rectangle} fill={colors.surfaceMuted} fillOpacity={isShaded ? 0.7 : 0.25} />
