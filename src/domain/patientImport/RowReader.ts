@@ -77,7 +77,7 @@ export class RowReader {
   private readPhone(): string {
     const text = this.readFirst('phone');
     if (!SCIENTIFIC_NOTATION.test(text)) return extractFirstPhone(text);
-    this.warnings.push(`The spreadsheet shortened the phone to “${text}”, so it is left empty.`);
+    this.warnings.push(`The spreadsheet shortened the phone to “${text}”, so it is left out.`);
     return '';
   }
 

@@ -25,7 +25,7 @@ const VALUE_SEPARATOR = /:::|[;,|/]/;
 
 /** Returns the cell as one line without a spreadsheet's text markers, or '' for a placeholder such as "N/A". */
 export function cleanCell(text: string): string {
-  const line = cleanLine(text.replace(/[\u200B\uFEFF]/g, '')).replace(/^="(.*)"$|^'(?=[+\d])/, '$1');
+  const line = cleanLine(text).replace(/^="(.*)"$|^'(?=[+\d])/, '$1');
   return isPlaceholder(line) ? '' : line;
 }
 
@@ -42,9 +42,9 @@ export function parseStatus(text: string): PatientStatus | null {
 
 /** Turns "Duarte, Helena" into "Helena Duarte", and keeps "Martin King, Jr." as it is. */
 export function reorderName(name: string): string {
-  const parts = name.split(',').map((part) => part.trim());
-  const suffixes = parts.filter((part, index) => index > 0 && NAME_SUFFIX.test(part));
-  const [lastName, firstName, ...otherParts] = parts.filter((part) => !suffixes.includes(part));
+  const [lastName, ...laterParts] = name.split(',').map((part) => part.trim());
+  const suffixes = laterParts.filter((part) => NAME_SUFFIX.test(part));
+  const [firstName, ...otherParts] = laterParts.filter((part) => !NAME_SUFFIX.test(part));
   if (firstName === undefined || otherParts.length > 0) return name;
   return [`${firstName} ${lastName}`.trim(), ...suffixes].join(', ');
 }

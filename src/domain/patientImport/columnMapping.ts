@@ -19,6 +19,9 @@ export const IMPORT_FIELD_LABELS = {
 export type ImportField = keyof typeof IMPORT_FIELD_LABELS;
 export const IMPORT_FIELDS = Object.keys(IMPORT_FIELD_LABELS) as ImportField[];
 
+/** Any one of these is enough for a patient. */
+export const NAME_FIELDS: readonly ImportField[] = ['fullName', 'firstName', 'lastName'];
+
 /** Fields that take several columns. Phone and e-mail use the first value; the others join their values. */
 export const MULTI_COLUMN_FIELDS: ReadonlySet<ImportField> = new Set([
   'middleName',
@@ -46,7 +49,7 @@ export function listColumnIndexes(mapping: ColumnMapping, field: ImportField): n
 }
 
 export function hasNameColumn(mapping: ColumnMapping): boolean {
-  return mapping.some(({ field }) => field === 'fullName' || field === 'firstName' || field === 'lastName');
+  return mapping.some(({ field }) => NAME_FIELDS.includes(field));
 }
 
 /** A null `field` leaves the column out. A single-column field loses its previous column. */

@@ -25,14 +25,26 @@ function resolveCell(cell: DateCell, order: DateOrder | null): DateResult {
   return date === null ? { status: 'invalid' } : { status: 'valid', date };
 }
 
-/** Uses `chosenOrder` only when the values leave the order open. */
+/** Reads a format such as "(dd/mm/yyyy)". */
+function findHeaderOrder(header: string): DateOrder | null {
+  if (/\bdd\W?mm/i.test(header)) return 'day-first';
+  return /\bmm\W?dd\W?[ya]/i.test(header) ? 'month-first' : null;
+}
+
+interface DateColumnOptions {
+  header: string;
+  /** Decides the century of a two-digit year. */
+  latestDate: CalendarDate;
+  /** Applies only when the values and the header leave the order open. */
+  chosenOrder: DateOrder | null;
+}
+
 export function readDateColumn(
   texts: readonly string[],
-  latestDate: CalendarDate,
-  chosenOrder: DateOrder | null,
+  { header, latestDate, chosenOrder }: DateColumnOptions,
 ): DateColumn {
   const cells = texts.map((text) => parseDateCell(text, latestDate));
-  const inferredOrder = inferDateOrder(cells);
+  const inferredOrder = inferDateOrder(cells) ?? findHeaderOrder(header);
   const questionCell = inferredOrder === null ? cells.find(isAmbiguous) : undefined;
   const question = questionCell
     ? { text: texts[cells.indexOf(questionCell)] ?? '', readings: questionCell.readings }

@@ -23,7 +23,7 @@ const DATE_MODIFIERS = 'date data fecha dt f d on at dd mm yy yyyy aa aaaa ddmmy
 
 export const FIELD_VOCABULARIES: Record<ImportField, FieldVocabulary> = {
   fullName: {
-    phrases: `full name, fullname, nome completo, nombre completo, first last name, name surname, nome sobrenome,
+    phrases: `full name, fullname, nome completo, nombre completo, first last name, first last, name surname, nome sobrenome,
       nombre apellido, nombre apellidos, nombres apellidos, name, nome, nombre, names, nomes, display name,
       patientname, clientname, patient, client, paciente, cliente, utente, patients, clients, pacientes, clientes`,
     modifiers: 'legal civil',
@@ -41,7 +41,7 @@ export const FIELD_VOCABULARIES: Record<ImportField, FieldVocabulary> = {
   lastName: {
     phrases: `last name, lastname, family name, surname, lname, last, sobrenome, sobrenomes, ultimo nome,
       nome familia, apellido, apellidos`,
-    modifiers: 'legal primer segundo paterno materno 1er 2do',
+    modifiers: 'legal primer segundo paterno materno 1er 2do 1o 2o',
   },
   preferredName: {
     phrases: `preferred name, preferredname, chosen name, nickname, nick name, goes by, known as, nome social,
@@ -78,7 +78,7 @@ export const FIELD_VOCABULARIES: Record<ImportField, FieldVocabulary> = {
   },
   startDate: {
     phrases: `start, started, startdate, inicio, since, desde, first session, first appointment, first visit, first seen,
-      primeira sessao, primeira consulta, primeiro atendimento, primera sesion, primera consulta, primera cita,
+      primeira sessao, primeira consulta, 1a sessao, 1a consulta, primeiro atendimento, primera sesion, primera consulta, primera cita,
       primera visita, intake date, admission date, data entrada, data admissao, fecha ingreso, added, joined, created,
       registration date, data cadastro, cadastrado em, data registro, fecha registro, fecha alta`,
     modifiers: `${DATE_MODIFIERS} therapy treatment terapia tratamento atendimento tratamiento`,

@@ -1,121 +1,85 @@
 import { parseStatus, parseYesNo } from './cellValues';
-import { IMPORT_FIELDS, MULTI_COLUMN_FIELDS, type ColumnMapping, type ImportField } from './columnMapping';
-import { CONTACT_WORDS, FIELD_VOCABULARIES, FILLER_WORDS, RELATIVE_WORDS } from './headerVocabulary';
+import { MULTI_COLUMN_FIELDS, NAME_FIELDS, type ColumnMapping, type ImportField } from './columnMapping';
+import { isRelativeHeader, matchHeader, type HeaderMatch } from './matchHeader';
 import { listColumnValues, type Spreadsheet } from './spreadsheet';
-import { createWordSet, splitWords } from './words';
 
-const MAX_HEADER_LENGTH = 80;
-const CONTACT_WORD_SET = createWordSet(CONTACT_WORDS);
-const RELATIVE_WORD_SET = createWordSet(RELATIVE_WORDS);
 const UNQUALIFIED_NAME_PHRASES = new Set(['name', 'nome', 'nombre']);
-const NAME_FIELDS: readonly ImportField[] = ['fullName', 'firstName', 'lastName'];
-
-/** Earlier rules are the better headers of their field. */
-const HEADER_RULES = IMPORT_FIELDS.flatMap((field) => {
-  const { phrases, modifiers = '' } = FIELD_VOCABULARIES[field];
-  const optionalWords = createWordSet(`${FILLER_WORDS} ${modifiers}`);
-  return phrases.split(',').map((phrase) => ({ field, requiredWords: splitWords(phrase), optionalWords }));
-});
-type HeaderRule = (typeof HEADER_RULES)[number];
 
 // These headers have second meanings: "Client" can hold a code, and "Estado" a state of Brazil.
 const VALUE_TESTS: Partial<Record<ImportField, (text: string) => boolean>> = {
-  fullName: (text) => !/^\S*\d\S*$/.test(text),
-  phone: (text) => /\d{2}/.test(text),
+  fullName: (text) => text.includes(' ') || !/\d/.test(text),
   status: (text) => parseStatus(text) !== null,
   isArchived: (text) => parseYesNo(text) !== null,
 };
 
-interface Candidate {
+interface Candidate extends HeaderMatch {
   columnIndex: number;
-  rule: HeaderRule;
-  /** True for "Contact phone", which is the patient's in some layouts and a relative's in others. */
-  isContact: boolean;
+  header: string;
+  values: string[];
 }
 
-function splitHeaderWords(header: string): string[] {
-  if (header.length > MAX_HEADER_LENGTH) return [];
-  const spacedHeader = header
-    .replace(/(\p{Ll}{2}|\p{Lu}{2}(?=\p{Lu}\p{Ll}{2}))(\p{Lu})/gu, '$1 $2') // firstName
-    .replace(/whats app/i, 'whatsapp')
-    .replace(/(\p{L})(\d)/gu, '$1 $2') // Phone1
-    .replace(/\b([a-z])\.(?=[a-z]\b)/gi, '$1') // D.O.B.
-    .replace('#', ' number ');
-  return splitWords(spacedHeader).filter((word) => !/^\d[ao]?$/.test(word));
+/** A bare "Contact" column can hold phones, addresses or names. */
+function inferContactField(values: readonly string[]): ImportField {
+  if (values.length === 0 || values.some((text) => /\d/.test(text) && !text.includes('@'))) return 'phone';
+  return values.some((text) => text.includes('@')) ? 'email' : 'fullName';
 }
 
-function findRule(words: readonly string[]): HeaderRule | undefined {
-  return HEADER_RULES.find(
-    ({ requiredWords, optionalWords }) =>
-      requiredWords.every((word) => words.includes(word)) &&
-      words.every((word) => requiredWords.includes(word) || optionalWords.has(word)),
-  );
-}
-
-/** Reads "Contact name" as a name, and a bare "Contact" or "Contact number" as a phone. */
-function findContactRule(words: readonly string[]): HeaderRule | undefined {
-  const otherWords = words.filter((word) => !CONTACT_WORD_SET.has(word));
-  if (otherWords.length === words.length) return undefined;
-  return findRule([...otherWords, 'phone']) ?? findRule(otherWords);
-}
-
-function listCandidates(headers: readonly string[]): Candidate[] {
-  return headers.flatMap((header, columnIndex) => {
-    const words = splitHeaderWords(header);
-    const plainRule = findRule(words);
-    const rule = plainRule ?? findContactRule(words);
-    return rule ? [{ columnIndex, rule, isContact: plainRule === undefined }] : [];
+function listCandidates(spreadsheet: Spreadsheet): Candidate[] {
+  return (spreadsheet.headers ?? []).flatMap((header, columnIndex) => {
+    const match = matchHeader(header);
+    if (!match) return [];
+    const values = listColumnValues(spreadsheet, columnIndex);
+    const field = match.isContact && match.field === 'phone' ? inferContactField(values) : match.field;
+    return [{ ...match, field, columnIndex, header, values }];
   });
 }
 
-export function countKnownHeaders(cells: readonly string[]): number {
-  return new Set(listCandidates(cells).map(({ rule }) => rule.field)).size;
-}
-
 /** Drops the columns that have a patient's kind of header but describe someone else. */
-function removeOtherPeople(candidates: readonly Candidate[], headers: readonly string[]): Candidate[] {
-  const nameCandidates = candidates.filter(({ rule }) => NAME_FIELDS.includes(rule.field));
+function removeOtherPeople(candidates: readonly Candidate[], spreadsheet: Spreadsheet): Candidate[] {
+  const nameCandidates = candidates.filter(({ field }) => NAME_FIELDS.includes(field));
   const isContactAnotherPerson =
     nameCandidates.some(({ isContact }) => isContact) && nameCandidates.some(({ isContact }) => !isContact);
-  const relativeIndex = headers.findIndex((header) =>
-    splitHeaderWords(header).some((word) => RELATIVE_WORD_SET.has(word)),
+  const relativeIndex = (spreadsheet.headers ?? []).findIndex(
+    (header, columnIndex) =>
+      isRelativeHeader(header) && listColumnValues(spreadsheet, columnIndex).length > 0,
   );
 
-  return candidates.filter(({ columnIndex, rule: { field }, isContact }) => {
+  return candidates.filter(({ columnIndex, header, field, isContact }) => {
     if (field === 'notes' || field === 'emergencyContact') return true;
-    const sameField = candidates.filter((other) => other.rule.field === field);
+    const sameField = candidates.filter((other) => other.field === field);
     if (isContact) return !isContactAnotherPerson && sameField.every((other) => other.isContact);
     // "Name, Phone, Guardian, Phone": a repeated header, or a repeated field after a relative's column.
+    const isAfterRelative = relativeIndex < columnIndex;
     return !sameField.some(
       (other) =>
-        other.columnIndex < columnIndex &&
-        (headers[other.columnIndex] === headers[columnIndex] ||
-          (other.columnIndex < relativeIndex && relativeIndex < columnIndex)),
+        (other.header === header && other.columnIndex < columnIndex) ||
+        (isAfterRelative && other.columnIndex < relativeIndex),
     );
   });
 }
 
 /** Next to a last name column, "Name" is the first name. */
-function resolveField({ rule }: Candidate, candidates: readonly Candidate[]): ImportField {
-  const fields = candidates.map((candidate) => candidate.rule.field);
+function resolveField({ field, phrase }: Candidate, candidates: readonly Candidate[]): ImportField {
+  const fields = candidates.map((candidate) => candidate.field);
   const isFirstName =
-    UNQUALIFIED_NAME_PHRASES.has(rule.requiredWords.join(' ')) &&
-    fields.includes('lastName') &&
-    !fields.includes('firstName');
-  return isFirstName ? 'firstName' : rule.field;
+    UNQUALIFIED_NAME_PHRASES.has(phrase) && fields.includes('lastName') && !fields.includes('firstName');
+  return isFirstName ? 'firstName' : field;
+}
+
+/** A second column of remarks is often administrative, so joining it to the notes is the user's choice. */
+function canMatchSeveralColumns(field: ImportField): boolean {
+  return MULTI_COLUMN_FIELDS.has(field) && field !== 'notes';
 }
 
 /** Proposes a field for each column that has a known header and a value that fits it. */
 export function matchColumns(spreadsheet: Spreadsheet): ColumnMapping {
-  const headers = spreadsheet.headers ?? [];
-  const candidates = removeOtherPeople(listCandidates(headers), headers).filter(({ columnIndex, rule }) =>
-    listColumnValues(spreadsheet, columnIndex).some((text) => VALUE_TESTS[rule.field]?.(text) ?? true),
-  );
+  const candidates = removeOtherPeople(listCandidates(spreadsheet), spreadsheet)
+    .filter(({ field, values }) => values.some((text) => VALUE_TESTS[field]?.(text) ?? true))
+    .sort((first, second) => first.rank - second.rank || first.columnIndex - second.columnIndex);
   return candidates
-    .sort((first, second) => HEADER_RULES.indexOf(first.rule) - HEADER_RULES.indexOf(second.rule))
     .map((candidate) => ({ columnIndex: candidate.columnIndex, field: resolveField(candidate, candidates) }))
     .filter(
       ({ field }, index, assignments) =>
-        MULTI_COLUMN_FIELDS.has(field) || assignments.findIndex((other) => other.field === field) === index,
+        canMatchSeveralColumns(field) || assignments.findIndex((other) => other.field === field) === index,
     );
 }

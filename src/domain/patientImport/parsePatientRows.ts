@@ -1,9 +1,14 @@
 import { addCalendarDays, type CalendarDate } from '../calendarDate';
 import { createPatientSchema, type PatientFields } from '../patient';
 import { cleanLine } from '../text';
-import { IMPORT_FIELD_LABELS, type ColumnMapping, type ImportField } from './columnMapping';
+import {
+  IMPORT_FIELD_LABELS,
+  listColumnIndexes,
+  type ColumnMapping,
+  type ImportField,
+} from './columnMapping';
 import type { DateOrder } from './dateCell';
-import { readDateColumn, type DateQuestion } from './dateColumn';
+import { readDateColumn, type DateColumn, type DateQuestion } from './dateColumn';
 import { isLayoutRow, isRemarkRow } from './rowKind';
 import { RowReader } from './RowReader';
 import type { Spreadsheet, SpreadsheetRow } from './spreadsheet';
@@ -73,14 +78,16 @@ export function parsePatientRows(
   const readers = spreadsheet.rows
     .filter((row) => !isLayoutRow(row, spreadsheet.headers))
     .map((row) => new RowReader(row, mapping));
-  const listTexts = (field: DateField): string[] => readers.map((reader) => reader.readFirst(field));
+
+  function readDates(field: DateField, latestDate: CalendarDate): DateColumn {
+    const [columnIndex = -1] = listColumnIndexes(mapping, field);
+    const texts = readers.map((reader) => reader.readFirst(field));
+    const header = spreadsheet.headers?.[columnIndex] ?? '';
+    return readDateColumn(texts, { header, latestDate, chosenOrder: dateOrder });
+  }
   const dateColumns = {
-    birthDate: readDateColumn(listTexts('birthDate'), today, dateOrder),
-    startDate: readDateColumn(
-      listTexts('startDate'),
-      addCalendarDays(today, FUTURE_START_DAY_COUNT),
-      dateOrder,
-    ),
+    birthDate: readDates('birthDate', today),
+    startDate: readDates('startDate', addCalendarDays(today, FUTURE_START_DAY_COUNT)),
   };
 
   function parseRow(reader: RowReader, rowIndex: number): ValidRow | InvalidRow {

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { decodeText } from './decodeText';
-import { countKnownHeaders } from './matchColumns';
+import { findHeaderIndex, HEADER_SEARCH_ROW_COUNT } from './findHeaderIndex';
 import {
   FILE_TOO_LARGE,
   MAX_COLUMN_COUNT,
@@ -11,7 +11,6 @@ import {
   type SpreadsheetRow,
 } from './spreadsheet';
 
-const HEADER_SEARCH_ROW_COUNT = 30;
 const HEADER_SEARCH_LENGTH = 20_000;
 
 // ZIP holds .xlsx, .ods and .numbers. The second is the compound file of .xls.
@@ -20,12 +19,18 @@ const WORKBOOK_SIGNATURES = [
   [0xd0, 0xcf, 0x11, 0xe0],
 ];
 const OTHER_FORMAT_START = /^\s*(?:%PDF-|\{\\rtf|<[?!a-z]|\[?\s*\{\s*")/i;
+// Control characters other than tab and line feed, the zero-width space, and a byte order mark inside the text.
+const INVISIBLE_CHARACTERS = /[^\P{Cc}\t\n]|[\u200B\uFEFF]/gu;
 
 const REFUSALS = {
   workbook: {
-    title: 'Save this workbook as CSV first',
-    message:
-      'In Excel, choose File, Save As, CSV UTF-8. In Numbers, choose Export, CSV. In Google Sheets, choose File, Download, CSV.',
+    title: 'Save it as CSV first',
+    message: [
+      'This file is a spreadsheet workbook.\n',
+      'Excel: File › Save As › CSV UTF-8',
+      'Numbers: File › Export To › CSV',
+      'Google Sheets: File › Download › CSV',
+    ].join('\n'),
   },
   contactCard: {
     title: 'This is a contact card file',
@@ -51,23 +56,6 @@ function refuseFile(refusal: FileRefusal): SpreadsheetResult {
   return { status: 'refused', refusal };
 }
 
-/** Returns the index of the row with the most known column names, or -1 when no row has one. */
-function findHeaderIndex(rows: readonly (readonly string[])[]): number {
-  const matchCounts = rows
-    .slice(0, HEADER_SEARCH_ROW_COUNT)
-    .map((cells) => countKnownHeaders(cells.slice(0, MAX_COLUMN_COUNT)));
-  const maxMatchCount = Math.max(0, ...matchCounts);
-  if (maxMatchCount === 0) return -1;
-  const headerIndex = matchCounts.indexOf(maxMatchCount);
-  // One known word, such as "Phone", can be a value in a list without a header.
-  const isAmongValues = maxMatchCount === 1 && rows.slice(0, headerIndex).some(isWideRow);
-  return isAmongValues ? -1 : headerIndex;
-}
-
-function isWideRow(cells: readonly string[]): boolean {
-  return cells.filter((text) => text.trim() !== '').length > 2;
-}
-
 /** Papa guesses from the header line alone, because titles and decimal commas in other lines mislead it. */
 function guessDelimiter(text: string): string {
   const start = text.trimStart().slice(0, HEADER_SEARCH_LENGTH);
@@ -80,6 +68,14 @@ function guessDelimiter(text: string): string {
   if (!headerLine) return Papa.parse(start, { skipEmptyLines: true }).meta.delimiter;
   // In a list of one column, the comma of "Duarte, Helena" is part of the value.
   return headerLine.data[0]?.length === 1 ? '\t' : headerLine.meta.delimiter;
+}
+
+/** Papa supports one line ending for each file, and an edited file can mix them. */
+function normalizeText(text: string): string {
+  return text
+    .replace(/\r\n?|\v/g, '\n')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replaceAll('\u00A0', ' ');
 }
 
 /** Papa treats a quote as plain text when a space precedes it. */
@@ -117,8 +113,7 @@ export function readSpreadsheet(bytes: Uint8Array): SpreadsheetResult {
     return refuseFile(REFUSALS.notCsv);
   if (/^\s*BEGIN:VCARD/i.test(text)) return refuseFile(REFUSALS.contactCard);
 
-  // Papa supports one line ending for each file, and an edited file can mix them. U+001A ends a DOS file.
-  const { rows, damagedRowNumber } = parseRows(text.replace(/\r\n?|\x1A/g, '\n'));
+  const { rows, damagedRowNumber } = parseRows(normalizeText(text));
   if (damagedRowNumber !== null) {
     return refuseFile({
       title: `Row ${damagedRowNumber} has a stray quotation mark`,

@@ -60,7 +60,7 @@ function ColumnRow({ column, field, onChange }: ColumnRowProps): ReactNode {
 
   async function chooseField(): Promise<void> {
     const choice = await dialogs.askOption<ImportField | 'skipped'>({
-      title: `Import “${title}” as`,
+      title,
       options: FIELD_OPTIONS,
       selectedValue: field ?? 'skipped',
     });

@@ -41,12 +41,12 @@ function Introduction(): ReactNode {
         <ListRow
           leading={<IconTile glyph={ListChecks} />}
           title="You check it first"
-          subtitle="Nothing is added until you have seen the rows."
+          subtitle="See every row before it is added."
         />
         <ListRow
           leading={<IconTile glyph={UserCheck} />}
           title="Nobody is added twice"
-          subtitle="Patients you already have stay as they are."
+          subtitle="Your patients stay as they are."
         />
       </CardGroup>
     </>
