@@ -20,13 +20,17 @@ const isArchived =
 const isFree = createPhraseTest('free, pro bono, gratis, gratuito, gratuita, isento, isenta');
 const PER_SESSION_SUFFIX = / ?(?:\/|per |por )\s?(?:session|sessão|sessao|sesión|sesion|consulta)$/i;
 const NAME_SUFFIX = /^(?:jr|sr|ii|iii|iv|phd|psyd|md|filho|neto|j[uú]nior)\.?$/i;
+const VALUE_SEPARATOR = /[;,|/]/;
 // Google Contacts puts " ::: " between the values of one cell.
-const VALUE_SEPARATOR = /:::|[;,|/]/;
+const FURTHER_GOOGLE_VALUES = / ?:::.*/;
 
-/** Returns the cell as one line without a spreadsheet's text markers, or '' for a placeholder such as "N/A". */
+/** Returns the cell's first value without a spreadsheet's text markers, or '' for a placeholder such as "N/A". */
 export function cleanCell(text: string): string {
-  const line = cleanLine(text).replace(/^="(.*)"$|^'(?=[+\d])/, '$1');
-  return isPlaceholder(line) ? '' : line;
+  const line = cleanLine(text)
+    .replace(FURTHER_GOOGLE_VALUES, '')
+    .replace(/^="(.*)"$|^'(?=[+\d])/, '$1');
+  // Most cells have a digit, and skipping the phrase test for them shortens the preview of a long list.
+  return !/\d/.test(line) && isPlaceholder(line) ? '' : line;
 }
 
 export function parseYesNo(text: string): boolean | null {

@@ -25,8 +25,9 @@ export const FIELD_VOCABULARIES: Record<ImportField, FieldVocabulary> = {
   fullName: {
     phrases: `full name, fullname, nome completo, nombre completo, first last name, first last, name surname, nome sobrenome,
       nombre apellido, nombre apellidos, nombres apellidos, name, nome, nombre, names, nomes, display name,
-      patientname, clientname, patient, client, paciente, cliente, utente, patients, clients, pacientes, clientes`,
-    modifiers: 'legal civil',
+      patientname, clientname, patient, client, paciente, cliente, utente, patients, clients, pacientes, clientes,
+      person, pessoa, persona`,
+    modifiers: 'legal civil person pessoa persona',
   },
   firstName: {
     phrases: `first name, firstname, given name, first names, given names, forename, fname, first, primeiro nome,
@@ -73,21 +74,25 @@ export const FIELD_VOCABULARIES: Record<ImportField, FieldVocabulary> = {
   fee: {
     phrases: `session fee, valor sessao, valor consulta, fee, fees, rate, price, honorario, honorarios, tarifa, preco,
       precio, valor, cost, custo, costo, coste, importe, arancel`,
-    modifiers: `session sessao sesion consulta standard default hourly amount combinado
+    modifiers: `session sessao sesion consulta standard default hourly hour hr hora amount combinado
       r us usd brl eur gbp cad aud mxn ars clp cop reais euros pesos`,
   },
   startDate: {
     phrases: `start, started, startdate, inicio, since, desde, first session, first appointment, first visit, first seen,
+      first contact,
       primeira sessao, primeira consulta, 1a sessao, 1a consulta, primeiro atendimento, primera sesion, primera consulta, primera cita,
-      primera visita, intake date, admission date, data entrada, data admissao, fecha ingreso, added, joined, created,
+      primera visita, intake, admission date, data entrada, data admissao, fecha ingreso, added, joined, created,
       registration date, data cadastro, cadastrado em, data registro, fecha registro, fecha alta`,
-    modifiers: `${DATE_MODIFIERS} therapy treatment terapia tratamento atendimento tratamiento`,
+    modifiers: `${DATE_MODIFIERS} member therapy treatment terapia tratamento atendimento tratamiento`,
   },
   status: {
     phrases: 'status, situacao, estatus, estado, situacion, active, ativo, activo',
     modifiers: 'is current atual actual',
   },
-  isArchived: { phrases: 'archived, inactive, arquivado, inativo, archivado, inactivo', modifiers: 'is' },
+  isArchived: {
+    phrases: 'archived, inactive, discharged, arquivado, inativo, archivado, inactivo',
+    modifiers: 'is',
+  },
   notes: {
     phrases: `notes, note, comments, comment, remarks, observations, observacoes, observacao, obs, anotacoes, notas,
       nota, comentarios, comentario, observaciones, observacion`,

@@ -8,6 +8,7 @@ const UNQUALIFIED_NAME_PHRASES = new Set(['name', 'nome', 'nombre']);
 // These headers have second meanings: "Client" can hold a code, and "Estado" a state of Brazil.
 const VALUE_TESTS: Partial<Record<ImportField, (text: string) => boolean>> = {
   fullName: (text) => text.includes(' ') || !/\d/.test(text),
+  startDate: (text) => /\d/.test(text),
   status: (text) => parseStatus(text) !== null,
   isArchived: (text) => parseYesNo(text) !== null,
 };

@@ -55,3 +55,16 @@ export function matchHeader(header: string): HeaderMatch | null {
 export function isRelativeHeader(header: string): boolean {
   return splitHeaderWords(header).some((word) => RELATIVE_WORD_SET.has(word));
 }
+
+/** In a two-row header, turns the "Phone" under a merged "Guardian" cell into "Guardian Phone". */
+export function qualifyRelativeHeaders(headers: readonly string[], cellsAbove: readonly string[]): string[] {
+  // A title or a "label, value" line starts in the first column and has no cell such as "Patient".
+  const isGroupRow =
+    cellsAbove[0] === '' || cellsAbove.some((text) => matchHeader(text)?.field === 'fullName');
+  if (!isGroupRow) return [...headers];
+  let groupLabel = '';
+  return headers.map((header, columnIndex) => {
+    groupLabel = cellsAbove[columnIndex] || groupLabel;
+    return isRelativeHeader(groupLabel) ? `${groupLabel} ${header}` : header;
+  });
+}

@@ -48,6 +48,20 @@ describe('parsePatientList layouts', () => {
     ]);
   });
 
+  it('leaves out the columns under a guardian’s group header', () => {
+    const { patients } = parseList(
+      'Guardian,,Patient,\nName,Phone,Name,DOB\nSue Cole,555-0101,Tim Cole,2015-03-25',
+    );
+
+    expect(patients).toMatchObject([{ fullName: 'Tim Cole', phone: null, birthDate: '2015-03-25' }]);
+  });
+
+  it('does not take a line about the responsible clinician for a group header', () => {
+    expect(parseList('Responsável;Dra. Marsh\nNome;Valor\nAna;140').patients).toMatchObject([
+      { fullName: 'Ana' },
+    ]);
+  });
+
   it.each([
     ['a totals row', 'Total,280'],
     ['a patient count', 'Total de pacientes: 1,'],
@@ -91,6 +105,7 @@ describe('parsePatientList values', () => {
   it.each([
     ['Phone', "'+55 11 95555-0101", { phone: '+55 11 95555-0101' }],
     ['Phone', '555-010-0101 / 555-010-0102', { phone: '555-010-0101' }],
+    ['Phone', '0101 ::: 555-010-0102', { phone: '0101' }],
     ['Phone', '030/1234567', { phone: '030/1234567' }],
     ['E-mail', 'Ana <ana@example.com>; b@example.org', { email: 'ana@example.com' }],
     ['E-mail', 'N/A', { email: null }],

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { decodeText } from './decodeText';
 import { findHeaderIndex, HEADER_SEARCH_ROW_COUNT } from './findHeaderIndex';
+import { qualifyRelativeHeaders } from './matchHeader';
 import {
   FILE_TOO_LARGE,
   MAX_COLUMN_COUNT,
@@ -126,5 +127,9 @@ export function readSpreadsheet(bytes: Uint8Array): SpreadsheetResult {
   const dataRows = rows.slice(headerIndex + 1);
   if (dataRows.length === 0) return refuseFile(REFUSALS.empty);
   if (dataRows.length > MAX_ROW_COUNT) return refuseFile(REFUSALS.tooManyRows);
-  return { status: 'read', spreadsheet: { headers: rows[headerIndex]?.cells ?? null, rows: dataRows } };
+  const headerRow = rows[headerIndex];
+  const headers = headerRow
+    ? qualifyRelativeHeaders(headerRow.cells, rows[headerIndex - 1]?.cells ?? [])
+    : null;
+  return { status: 'read', spreadsheet: { headers, rows: dataRows } };
 }
