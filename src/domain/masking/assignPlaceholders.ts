@@ -1,5 +1,6 @@
 import type { IdentifierSpan, MaskingResult, Replacement } from './maskingResult';
-import { createPlaceholderIssuer, listPlaceholders, replaceRanges } from './placeholders';
+import { createPlaceholderIssuer, listPlaceholders } from './placeholders';
+import { replaceRanges } from './text/ranges';
 import { listFoldedWords } from './text/tokenize';
 
 // Enough to tell phone numbers apart, whether or not they have a country or area code.

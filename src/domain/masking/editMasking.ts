@@ -8,15 +8,12 @@ import {
   listPlaceholders,
   PATIENT_PLACEHOLDER,
   PLACEHOLDER_PATTERN,
-  replaceRanges,
 } from './placeholders';
+import { findPatternRanges, replaceRanges } from './text/ranges';
 import { listFoldedWords, tokenize } from './text/tokenize';
 
 export function findPlaceholderRanges(text: string): TextRange[] {
-  return [...text.matchAll(PLACEHOLDER_PATTERN)].map(({ 0: match, index }) => ({
-    start: index,
-    end: index + match.length,
-  }));
+  return findPatternRanges(text, PLACEHOLDER_PATTERN);
 }
 
 /** Restores the text of `placeholder` and offers it as a candidate. `[patient]` cannot be undone. */

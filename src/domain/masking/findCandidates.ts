@@ -6,6 +6,8 @@ import { foldWord, hasNameCasing, type Token } from './text/tokenize';
 import { MONTHS, RELATIVES, ROLES, TITLES } from './wordLists/grammar';
 import { ORGANIZATION_PREFIXES } from './wordLists/organizationWords';
 
+import { THERAPY_WORDS } from './wordLists/therapyWords';
+
 const MAX_CANDIDATE_COUNT = 12;
 const MAX_CANDIDATE_WORD_COUNT = 3;
 const MIN_WORD_LENGTH = 4;
@@ -14,7 +16,7 @@ function isPossibleName(note: Note, token: Token): boolean {
   const word = token.folded;
   if (
     isClinicalUse(token) ||
-    [MONTHS, ORGANIZATION_PREFIXES, RELATIVES, ROLES, TITLES].some((list) => list.has(word))
+    [MONTHS, ORGANIZATION_PREFIXES, RELATIVES, ROLES, THERAPY_WORDS, TITLES].some((list) => list.has(word))
   ) {
     return false;
   }

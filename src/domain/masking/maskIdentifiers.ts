@@ -1,11 +1,12 @@
 import { assignPlaceholders } from './assignPlaceholders';
-import { findBirthDate, findDates } from './detectors/dates';
+import { findDates } from './detectors/dates';
 import { findDictatedInternetAddresses, findWrittenInternetAddresses } from './detectors/internetAddresses';
 import { findEmergencyContact, findRepeatedNames } from './detectors/knownNames';
-import { findPhoneAndDocumentNumbers, findStoredPhones } from './detectors/numbers';
+import { findPhoneAndDocumentNumbers } from './detectors/numbers';
 import { findOrganizations } from './detectors/organizations';
 import { findPatientNames } from './detectors/patientNames';
 import { findPeople } from './detectors/people';
+import { findBirthDate, findStoredPhones } from './detectors/storedFields';
 import { findStreetAddresses } from './detectors/streetAddresses';
 import { findTowns } from './detectors/towns';
 import { findCandidates } from './findCandidates';

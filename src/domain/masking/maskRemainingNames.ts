@@ -1,8 +1,9 @@
 import { findPatientNames } from './detectors/patientNames';
 import type { MaskingPatient } from './maskingResult';
-import { PATIENT_PLACEHOLDER, replaceRanges } from './placeholders';
+import { PATIENT_PLACEHOLDER } from './placeholders';
 import { resolveOverlaps } from './resolveOverlaps';
 import { Note } from './text/Note';
+import { replaceRanges } from './text/ranges';
 
 /**
  * Masks the patient's names until none is found. Masking changes the context that tells a name from an ordinary

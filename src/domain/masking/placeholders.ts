@@ -1,4 +1,3 @@
-import type { TextRange } from '../text';
 import { IDENTIFIER_KINDS, type IdentifierKind, type Replacement } from './maskingResult';
 
 export const PATIENT_PLACEHOLDER = '[patient]';
@@ -29,16 +28,4 @@ export function createPlaceholderIssuer(reservedPlaceholders: string[]): (kind: 
 
 export function listPlaceholders(text: string): string[] {
   return text.match(PLACEHOLDER_PATTERN) ?? [];
-}
-
-/** `ranges` must be ordered and must not overlap. */
-export function replaceRanges<Range extends TextRange>(
-  text: string,
-  ranges: readonly Range[],
-  getReplacementText: (range: Range) => string,
-): string {
-  const parts = ranges.map(
-    (range, index) => text.slice(ranges[index - 1]?.end ?? 0, range.start) + getReplacementText(range),
-  );
-  return parts.join('') + text.slice(ranges.at(-1)?.end ?? 0);
 }

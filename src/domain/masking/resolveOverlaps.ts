@@ -21,6 +21,21 @@ function listUnclaimedParts(
   }
 }
 
+/** Two detectors can each find one half of "Ann Lee-Moreau". */
+function joinNameParts(note: Note, orderedSpans: IdentifierSpan[]): IdentifierSpan[] {
+  const joinedSpans: IdentifierSpan[] = [];
+  for (const span of orderedSpans) {
+    const previous = joinedSpans.at(-1);
+    const isSameName =
+      previous?.kind === 'person' &&
+      span.kind === 'person' &&
+      /^[ -]$/.test(note.text.slice(previous.end, span.start));
+    if (isSameName) previous.end = span.end;
+    else joinedSpans.push({ ...span });
+  }
+  return joinedSpans;
+}
+
 /**
  * Returns ordered spans without overlap. An earlier entry of `spans` wins, and a later one keeps the rest of its
  * words, so that losing an overlap never uncovers text. Placeholders in the note are never part of a span.
@@ -38,5 +53,8 @@ export function resolveOverlaps(note: Note, spans: readonly IdentifierSpan[]): I
     for (const part of parts) isClaimed.fill(1, part.start, part.end);
     return parts;
   });
-  return resolvedSpans.sort((first, second) => first.start - second.start);
+  return joinNameParts(
+    note,
+    resolvedSpans.sort((first, second) => first.start - second.start),
+  );
 }

@@ -1,10 +1,10 @@
-import type { IdentifierSpan, MaskingPatient } from '../maskingResult';
+import type { IdentifierSpan } from '../maskingResult';
 import type { Note } from '../text/Note';
 import { isOrdinalWord, parseNumber } from '../text/numberWords';
 import { getNextWord, getPreviousWord, hasNameCasing, matchPhrase, type Token } from '../text/tokenize';
 import { WordList } from '../text/WordList';
 import { MONTHS, UNITS } from '../wordLists/grammar';
-import { createSpan, findPatternSpans, scanTokens } from './spans';
+import { createSpan, scanTokens } from './spans';
 
 const MAX_DAY = 31;
 const MAX_MONTH = 12;
@@ -13,13 +13,16 @@ const DATE_CONNECTORS = new WordList('of de del do the');
 const RANGE_WORDS = new WordList('to and a al e y');
 // These also mean "might", "walk", "sea", "ten" and so on.
 const AMBIGUOUS_MONTHS = new WordList('may march mar set out dez ago mai');
-const STRONG_DATE_CUES = new WordList(
-  'on dia dated dob born until till due ate hasta el em fecha data nascimento',
-);
+const STRONG_DATE_CUES = new WordList(`
+  on dia dated dob born until till due ate hasta el em fecha data nascimento birthday anniversary
+  aniversario cumpleanos`);
 const WEAK_DATE_CUES = new WordList(`
-  since by from for before after next appt appointment review hearing starts started desde para del pra proxima
-  proximo retorno cita sessao sesion mon tue tues wed thu thurs fri sat sun monday tuesday wednesday thursday
-  friday saturday sunday`);
+  since by from for before after next appt appointment review hearing starts started desde para del pra
+  proxima proximo retorno cita sessao sesion resumes begins ends scheduled booked court surgery u visit
+  session seen termina comeca empieza marcada marcado`);
+const WEEKDAYS = new WordList(`
+  mon tue tues wed thu thur thurs fri sat sun monday tuesday wednesday thursday friday saturday sunday segunda
+  terca quarta quinta sexta sabado domingo lunes martes miercoles jueves viernes`);
 const HOLIDAYS = new WordList(`
   christmas christmas_eve christmas_day boxing_day new_years_eve new_years_day new_year_s_eve new_year_s_day
   halloween thanksgiving valentine_s_day valentines_day natal reveillon navidad nochebuena nochevieja`);
@@ -67,9 +70,11 @@ function isInSameDate(token: Token): boolean {
 function includeYear(note: Note, last: Token): Token {
   const next = skipConnector(last.next);
   if (!isInSameDate(next)) return last;
+  const shortYear = parseNumber(next, note.language);
+  const isMarkedAsYear = next !== last.next || /^(?:[/-]| ['’])$/.test(next.separator);
   const isShortYear =
-    /^\d\d$/.test(next.text) && (next !== last.next || /^(?:[/-]| ['’])$/.test(next.separator));
-  return isShortYear ? next : (matchYear(note, next) ?? last);
+    shortYear && shortYear.value < 100 && (next.text.length === 2 || shortYear.value > MAX_DAY);
+  return matchYear(note, next) ?? (isMarkedAsYear && isShortYear ? shortYear.last : last);
 }
 
 /** Returns the last token of the second day in "18-25" or "18 to 25", or else `dayEnd`. */
@@ -104,7 +109,7 @@ function matchDayThenMonth(note: Note, first: Token): Token | null {
   const last = includeYear(note, month);
   const isCertain =
     !AMBIGUOUS_MONTHS.has(month.folded) ||
-    month !== dayEnd.next ||
+    (month !== dayEnd.next && month.folded !== 'dez') ||
     last !== month ||
     hasNameCasing(month) ||
     isOrdinalDay(note, dayEnd) ||
@@ -148,9 +153,8 @@ function isShortDate(first: Token, second: Token): boolean {
   if (STRONG_DATE_CUES.has(cue))
     return !isFraction || cue === 'dia' || cue === 'el' || (cue === 'on' && secondValue !== 10);
   if (isFraction || (firstValue === 24 && secondValue === 7)) return false;
-  const followsInstrument =
-    first.previous.type === 'digits' || (first.previous.isUpperCase && !WEAK_DATE_CUES.has(cue));
-  if (WEAK_DATE_CUES.has(cue) || firstValue > secondValue) return true;
+  if (WEAK_DATE_CUES.has(cue) || WEEKDAYS.has(cue) || firstValue > secondValue) return true;
+  const followsInstrument = first.previous.type === 'digits' || first.previous.isUpperCase;
   return !followsInstrument && secondValue > MAX_MONTH && ![15, 20, 21, 24, 27, 30].includes(secondValue);
 }
 
@@ -169,6 +173,13 @@ function matchNumericDate(first: Token): Token | null {
   return hasYear && isDayAndMonth(Number(first.text), Number(second.text)) ? third : null;
 }
 
+function includeWeekday(first: Token): Token {
+  const previous = ['the', 'dia'].includes(getPreviousWord(first)) ? first.previous : first;
+  return WEEKDAYS.has(previous.previous.folded) && /^,? $/.test(previous.separator)
+    ? previous.previous
+    : first;
+}
+
 /** Finds dates that name a day. A month or a year alone is kept. */
 export function findDates(note: Note): IdentifierSpan[] {
   return scanTokens(note.tokens, (token) => {
@@ -178,25 +189,6 @@ export function findDates(note: Note): IdentifierSpan[] {
       matchMonthThenDay(note, token) ??
       matchDictatedNumericDate(note, token) ??
       matchHoliday(note, token);
-    return last && createSpan(token, last, 'date');
+    return last && createSpan(includeWeekday(token), last, 'date');
   });
-}
-
-/** Finds the stored birth date in forms that are too loose for other dates, such as "17 4 91" or "170491". */
-export function findBirthDate(note: Note, { birthDate }: MaskingPatient): IdentifierSpan[] {
-  if (birthDate === null) return [];
-  const [year = 0, month = 0, day = 0] = birthDate.split('-').map(Number);
-  const separator = '[ /.-]?';
-  const yearPattern = `(?:${year}|${String(year).slice(2)})`;
-  const orders = [
-    [`0?${day}`, `0?${month}`, yearPattern],
-    [`0?${month}`, `0?${day}`, yearPattern],
-    [year, `0?${month}`, `0?${day}`],
-  ];
-  const alternatives = orders.map((parts) => parts.join(separator)).join('|');
-  return findPatternSpans(
-    note,
-    new RegExp(`(?<!\\d[ .-]?)(?=[\\d /.-]{6})(?:${alternatives})(?![.-]?\\d)`, 'g'),
-    'date',
-  );
 }

@@ -7,11 +7,12 @@ import {
   hasNameCasing,
   isPossessiveSuffix,
   listFollowingTokens,
+  matchPhrase,
   type Token,
 } from '../text/tokenize';
 import { WordList } from '../text/WordList';
 import { GIVEN_NAMES } from '../wordLists/givenNames';
-import { MONTHS, RELATIVES, ROLES, TITLES, UNITS } from '../wordLists/grammar';
+import { MONTHS, NAME_CONNECTORS, UNITS } from '../wordLists/grammar';
 import {
   EMPLOYER_CUES,
   GENERIC_WORDS,
@@ -19,13 +20,16 @@ import {
   ORGANIZATION_PREFIXES,
   ORGANIZATION_SUFFIXES,
 } from '../wordLists/organizationWords';
-import { isClinicalUse, isNameMaterial } from './nameContext';
+import { THERAPY_WORDS } from '../wordLists/therapyWords';
+import { TOWNS } from '../wordLists/towns';
+import { isClinicalUse, isNameMaterial, isRelationWord } from './nameContext';
 import { createSpan, extendRun, scanTokens } from './spans';
 
 const MAX_NAME_WORD_COUNT = 6;
 const MAX_UNCASED_WORD_COUNT = 3;
-const NAME_CONNECTORS = new WordList('of de del da do das dos la las los les el');
-const LOCATION_PREPOSITIONS = new WordList('at from for to na no en da do pela del');
+
+const LOCATION_PREPOSITIONS = new WordList('at from for to na no en da do pela del la');
+const NAME_PREPOSITIONS = new WordList('at from for to in with left quit joined na no em en de da do pela');
 const SAINTS = new WordList('st saint san santa santo sao');
 
 function startsInUpperCase(token: Token): boolean {
@@ -43,7 +47,8 @@ function isDistinctive(note: Note, token: Token): boolean {
     note.isContentWord(token) &&
     note.getWordClass(token) !== 'allowed' &&
     !isOrganizationWord(token) &&
-    ![GENERIC_WORDS, MONTHS, RELATIVES, ROLES, TITLES, UNITS].some((list) => list.has(word))
+    !isRelationWord(word) &&
+    ![GENERIC_WORDS, MONTHS, UNITS].some((list) => list.has(word))
   );
 }
 
@@ -52,10 +57,29 @@ function findNextCapitalizedWord(note: Note, token: Token): Token | null {
   const { next } = token;
   if (isPossessiveSuffix(next) || (next.separator.trim() === '&' && next.type === 'word')) return next;
   for (const following of listFollowingTokens(token, 3)) {
-    if (startsInUpperCase(following) && note.isContentWord(following)) return following;
+    // In "Ana Lima do Colégio Sol", the name of the school starts after the connector.
+    if (following !== next && ORGANIZATION_PREFIXES.has(following.folded) && !isOrganizationWord(token))
+      break;
+    if (startsInUpperCase(following) && note.isContentWord(following) && !MONTHS.has(following.folded))
+      return following;
     if (!NAME_CONNECTORS.has(following.folded)) break;
   }
   return null;
+}
+
+/** Matches "from Bluebird Care": ordinary words that are capitalized although they name nothing clinical. */
+function isProperNounAfterPreposition(note: Note, tokens: Token[]): boolean {
+  const [first] = tokens;
+  if (!first?.isCapitalized || !NAME_PREPOSITIONS.has(getPreviousWord(first))) return false;
+  return (
+    !hasNameCasing(first.previous.previous) &&
+    !THERAPY_WORDS.has(getPreviousWord(first.previous)) &&
+    note.getWordClass(first) === 'ordinary' &&
+    isDistinctive(note, first) &&
+    !GIVEN_NAMES.has(first.folded) &&
+    !TOWNS.has(tokens.map(({ folded }) => folded).join('_')) &&
+    !tokens.some((token) => THERAPY_WORDS.has(token.folded) || note.getWordClass(token) === 'allowed')
+  );
 }
 
 /** Matches capitalized words that hold a word such as "School", or that follow "works at". */
@@ -68,9 +92,8 @@ function matchCapitalizedName(note: Note, first: Token): IdentifierSpan | null {
     !SAINTS.has(first.folded)
   )
     return null;
-  if ([RELATIVES, ROLES, TITLES].some((list) => list.has(first.folded))) return null;
-  // In "Ana do Colégio Sol", the name of the school starts later.
-  if (GIVEN_NAMES.has(first.folded) && NAME_CONNECTORS.has(getNextWord(first))) return null;
+  if (isRelationWord(first.folded)) return null;
+
   const tokens = [first];
   const last = extendRun(first, MAX_NAME_WORD_COUNT, (current) => {
     const next = findNextCapitalizedWord(note, current);
@@ -91,8 +114,11 @@ function matchCapitalizedName(note: Note, first: Token): IdentifierSpan | null {
     hasPrefix ||
     (first !== last &&
       (tokens.some(isOrganizationWord) ||
-        (last.separator.includes('&') && !isGivenName && !GIVEN_NAMES.has(last.folded)))) ||
+        (tokens.some((token) => token !== first && token.separator.includes('&')) &&
+          !isGivenName &&
+          !GIVEN_NAMES.has(last.folded)))) ||
     (first !== last && (first.folded === 'st' || first.folded === 'saint')) ||
+    isProperNounAfterPreposition(note, tokens) ||
     (getPreviousWord(first) === 'at' && !isGivenName && (!isAcronym || note.isUncommonWord(first))) ||
     (ORGANIZATION_SUFFIXES.has(getNextWord(last)) &&
       hasNameCasing(first) &&
@@ -131,7 +157,7 @@ function findUncasedNameEnd(note: Note, first: Token): Token {
 /** Matches "works at harlow logistics", "colégio santa rita" and "st brendan's". */
 function matchIntroducedName(note: Note, first: Token): IdentifierSpan | null {
   if (note.isCased && !note.isUncommonWord(first)) return null;
-  if (first.isCapitalized || !isDistinctive(note, first)) return null;
+  if (first.isCapitalized || !(isDistinctive(note, first) || SAINTS.has(first.folded))) return null;
   const isUnusual = isNameMaterial(note, first);
   const hasConnector = NAME_CONNECTORS.has(getPreviousWord(first));
   const prefix = extendRun(first, 3, ({ isAdjacent, previous }) =>
@@ -140,20 +166,23 @@ function matchIntroducedName(note: Note, first: Token): IdentifierSpan | null {
       : null,
   ).previous;
   // "escola da Ana" is Ana's school.
+  const isOwner = hasConnector && GIVEN_NAMES.has(first.folded);
+  const hasArticle =
+    /^(?:l[aeo]s|el)$/.test(prefix.next.folded) || (prefix.next.folded === 'la' && isUnusual);
   if (
     ORGANIZATION_PREFIXES.has(prefix.folded) &&
     prefix.next.isAdjacent &&
-    !(hasConnector && GIVEN_NAMES.has(first.folded))
+    ((isUnusual && !isOwner) || hasArticle)
   ) {
-    const isArticleName = hasConnector && /^l[aeo]s$|^el$/.test(prefix.next.folded);
-    if (isUnusual || isArticleName)
-      return createSpan(prefix, findUncasedNameEnd(note, first), 'organization');
+    return createSpan(prefix, findUncasedNameEnd(note, first), 'organization');
   }
   const isSaintName =
     /^(?:st|saint)$/.test(getPreviousWord(first)) && first.previous.separator !== '' && isUnusual;
   if (isSaintName) return createSpan(first.previous, findUncasedNameEnd(note, first), 'organization');
-  const hasEmployerCue =
-    followsPhrase(first, EMPLOYER_CUES) && (isUnusual || getPreviousWord(first) === 'at');
+  const followsAt = getPreviousWord(first) === 'at';
+  const hasEmployerCue = followsPhrase(first, EMPLOYER_CUES)
+    ? isUnusual || followsAt
+    : followsAt && note.isUncommonWord(first) && !GIVEN_NAMES.has(first.folded);
   return hasEmployerCue ? createSpan(first, findUncasedNameEnd(note, first), 'organization') : null;
 }
 
@@ -172,10 +201,11 @@ function matchNameBeforeSuffix(note: Note, suffix: Token): IdentifierSpan | null
 }
 
 function matchLargeEmployer(word: Token): IdentifierSpan | null {
-  const isEmployer =
-    LARGE_EMPLOYERS.has(word.folded) &&
-    (LOCATION_PREPOSITIONS.has(getPreviousWord(word)) || hasNameCasing(word));
-  return isEmployer ? createSpan(word, word, 'organization') : null;
+  const last =
+    LOCATION_PREPOSITIONS.has(getPreviousWord(word)) || hasNameCasing(word)
+      ? matchPhrase(word, LARGE_EMPLOYERS)
+      : null;
+  return last && createSpan(word, last, 'organization');
 }
 
 /** Finds employers, schools, clinics and churches. */

@@ -1,9 +1,10 @@
 import type { IdentifierSpan, MaskingPatient } from '../maskingResult';
 import type { Note } from '../text/Note';
+import { findPatternRanges } from '../text/ranges';
 import { hasNameCasing, listFoldedWords, listFollowingTokens, tokenize, type Token } from '../text/tokenize';
-import { WordList } from '../text/WordList';
+
 import { GIVEN_NAMES } from '../wordLists/givenNames';
-import { NAME_PARTICLES, RELATIVES, TITLES } from '../wordLists/grammar';
+import { NAME_PARTICLES, NAME_SUFFIXES, RELATIVES, TITLES } from '../wordLists/grammar';
 import { followsRelative, followsRelativeOrRole, followsTitle, isUsedAsName } from './nameContext';
 import { createSpan, extendRun, scanTokens } from './spans';
 
@@ -18,7 +19,6 @@ interface PatientName {
   contactWords: Set<string>;
 }
 
-const NAME_SUFFIXES = new WordList('jr sr ii iii iv');
 const MAX_NAME_TOKEN_COUNT = 12;
 const MAX_FILLER_COUNT = 2;
 const MIN_SHORT_FORM_LENGTH = 3;
@@ -99,7 +99,7 @@ function includeLeadingFillers(note: Note, first: Token, name: PatientName): Tok
   return extendRun(first, MAX_FILLER_COUNT, (current) => {
     const { previous } = current;
     if (!current.isAdjacent || !name.fillers.has(previous.folded)) return null;
-    return note.isContentWord(previous) || !current.separator.startsWith(' ') ? previous : null;
+    return note.isContentWord(previous) || /^['’.-]/.test(current.separator) ? previous : null;
   });
 }
 
@@ -149,11 +149,7 @@ function findUnspacedNames(note: Note, { fullName, preferredName }: MaskingPatie
   if (!parts) return [];
   const alternatives = parts.flatMap((part) => [part.normalize('NFC'), part.normalize('NFD')]);
   const pattern = new RegExp(`(?:${alternatives.sort((a, b) => b.length - a.length).join('|')})+`, 'g');
-  return [...note.text.matchAll(pattern)].map(({ 0: match, index }) => ({
-    start: index,
-    end: index + match.length,
-    kind: 'patient',
-  }));
+  return findPatternRanges(note.text, pattern).map((range) => ({ ...range, kind: 'patient' }));
 }
 
 /** Returns 'patient' spans, and 'person' spans for relatives who share a surname. Spans can overlap. */

@@ -1,5 +1,6 @@
 import type { IdentifierKind, IdentifierSpan } from '../maskingResult';
 import type { Note } from '../text/Note';
+import { findPatternRanges } from '../text/ranges';
 import type { Token } from '../text/tokenize';
 
 export function createSpan(first: Token, last: Token, kind: IdentifierKind): IdentifierSpan {
@@ -8,11 +9,7 @@ export function createSpan(first: Token, last: Token, kind: IdentifierKind): Ide
 
 /** Returns a span for each match of the global `pattern` in the folded text. */
 export function findPatternSpans(note: Note, pattern: RegExp, kind: IdentifierKind): IdentifierSpan[] {
-  return [...note.foldedText.matchAll(pattern)].map(({ 0: match, index }) => ({
-    start: index,
-    end: index + match.length,
-    kind,
-  }));
+  return findPatternRanges(note.foldedText, pattern).map((range) => ({ ...range, kind }));
 }
 
 /** Calls `matchAt` for each token that the previous span does not cover, which keeps a scan linear. */

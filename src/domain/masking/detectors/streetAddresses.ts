@@ -1,39 +1,36 @@
 import type { IdentifierSpan } from '../maskingResult';
 import type { Note } from '../text/Note';
-import { isNumberWord, isOrdinalWord, parseNumber } from '../text/numberWords';
+import { isOrdinalWord, parseNumber } from '../text/numberWords';
 import {
-  getNextWord,
+  followsPhrase,
   getPreviousWord,
   hasNameCasing,
   listFollowingTokens,
-  listPrecedingTokens,
   matchPhrase,
   type Token,
 } from '../text/tokenize';
 import { WordList } from '../text/WordList';
-import { NAME_PARTICLES, UNITS } from '../wordLists/grammar';
+import {
+  AMBIGUOUS_STREET_SUFFIXES,
+  APARTMENT_LABELS,
+  NUMBER_LABELS,
+  NUMBERED_STREET_PREFIXES,
+  POST_BOXES,
+  RESIDENCE_CUES,
+  SHORT_STREET_PREFIXES,
+  STREET_PREFIXES,
+  STREET_SUFFIXES,
+} from '../wordLists/addressWords';
+import { NAME_CONNECTORS, UNITS } from '../wordLists/grammar';
+import { includeDetails, includeHouseNumber, isNumberSuffix, isNumeric } from './addressNumbers';
 import { createSpan, extendRun, findPatternSpans, scanTokens } from './spans';
 
-const STREET_SUFFIXES = new WordList(`
-  street road rd avenue ave boulevard blvd lane ln crescent cres terrace parkway pkwy highway hwy mews`);
-const AMBIGUOUS_STREET_SUFFIXES = new WordList(`
-  st dr drive way close court ct place pl square sq circle gardens grove row walk trail hill park rise view loop
-  parade green`);
-const STREET_PREFIXES = new WordList(`
-  rua r avenida av avda travessa tv alameda praca estrada rodovia largo quadra calle c cl carrera cra paseo plaza
-  pza camino carretera calzada carrer pasaje ronda bulevar via condominio urbanizacion colonia`);
-const UNIT_WORDS = new WordList(`
-  apt apartment flat unit suite ste floor room rm building box ap apto apartamento bloco bl casa andar lote
-  conjunto sala piso puerta portal escalera depto dpto departamento interior int numero num n no cep cp zip`);
-const POSITION_WORDS = new WordList(
-  'n s e w ne nw se sw north south east west izq izda izquierda dcha derecha esq dto bajo fundos',
-);
-const ADDRESS_CUES = new WordList('at on to is address of');
-const POST_BOXES = new WordList('po_box p_o_box caixa_postal apartado_de_correos apartado_postal');
-const ARTICLES = new WordList('el la los las al');
+const ADDRESS_PREPOSITIONS = new WordList('at on to is address');
+const ARTICLES = new WordList('el la los las');
+const INDEFINITE_ARTICLES = new WordList('um uma un una');
+const MAX_ENGLISH_NAME_WORD_COUNT = 3;
 const MAX_NAME_WORD_COUNT = 5;
-const MAX_DETAIL_COUNT = 10;
-const DETAIL_SEPARATOR = /^[.º°ª]{0,2},? ?[#–-]? ?$/;
+const MAX_ABBREVIATION_LENGTH = 4;
 // United Kingdom, Canada, and a United States ZIP code after its state.
 const POSTCODE_PATTERN =
   /\b(?:[a-z]{1,2}\d[a-z\d]? \d(?!mg|am|pm|hr|wk|yr|st|nd|rd|th)[abd-hjlnp-uw-z]{2}|[a-z]\d[a-z] ?\d[a-z]\d|(?<=, )[a-z]{2} \d{5}(?:-\d{4})?)\b/g;
@@ -42,117 +39,104 @@ const POSTCODE_PATTERN =
 const SECTOR_ADDRESS_PATTERN =
   /\b[a-z]{2,4} \d{1,4},? (?:bloco|bl|conjunto|conj|lote)\.? \w{1,2}\b(?:,? (?:apto?|casa)\.? \d{1,4})?/g;
 
-function isNumeric(note: Note, token: Token): boolean {
-  return token.type === 'digits' || isNumberWord(token.folded, note.language);
-}
-
-function isNumberSuffix(token: Token): boolean {
-  return token.separator === '' && token.previous.type === 'digits' && token.text.length <= 2;
-}
-
-/** Includes house, floor and unit numbers, compass points and a postcode after the street. */
-function includeDetails(note: Note, streetEnd: Token): Token {
-  return extendRun(streetEnd, MAX_DETAIL_COUNT, (current) => {
-    const { next } = current;
-    if (next.type === 'boundary' || !DETAIL_SEPARATOR.test(next.separator)) return null;
-    const followsUnitWord = UNIT_WORDS.has(current.folded);
-    if (next.separator === '. ' && !followsUnitWord && !UNIT_WORDS.has(next.folded)) return null;
-    const isLetter = (token: Token): boolean => token.type === 'word' && token.text.length === 1;
-    if (
-      UNIT_WORDS.has(next.folded) &&
-      (isNumeric(note, next.next) || (isLetter(next.next) && next.folded !== 'no'))
-    )
-      return next;
-    if (
-      isNumberSuffix(next) ||
-      (isLetter(next) && (followsUnitWord || (next.isUpperCase && next.folded !== 'i')))
-    )
-      return next;
-    if (POSITION_WORDS.has(next.folded) && note.isContentWord(next)) return next;
-    const number = parseNumber(next, note.language);
-    return number && !UNITS.has(getNextWord(number.last)) ? number.last : null;
-  });
-}
-
-function includeHouseNumber(note: Note, nameStart: Token): Token {
-  return extendRun(nameStart, MAX_DETAIL_COUNT, (current) => {
-    const { previous } = current;
-    if (!DETAIL_SEPARATOR.test(current.separator) && current.separator !== '/') return null;
-    const isPart =
-      isNumeric(note, previous) ||
-      isNumberSuffix(previous) ||
-      (UNIT_WORDS.has(previous.folded) && isNumeric(note, current)) ||
-      (POSITION_WORDS.has(previous.folded) && isNumeric(note, previous.previous));
-    return isPart && (!current.separator.startsWith('.') || previous.type === 'word') ? previous : null;
+function findEnglishNameStart(note: Note, suffix: Token): Token {
+  return extendRun(suffix, MAX_ENGLISH_NAME_WORD_COUNT, ({ isAdjacent, previous }) => {
+    if (!isAdjacent) return null;
+    if (isNumberSuffix(previous) || isOrdinalWord(previous.folded, note.language)) return previous;
+    const isNameWord =
+      note.isContentWord(previous) && !isNumeric(note, previous) && !UNITS.has(previous.folded);
+    return isNameWord && (previous.isCapitalized || !suffix.isCapitalized) ? previous : null;
   });
 }
 
 /** Matches "12 Elm Street, flat 2" and "on elm street", but not "a 20 minute drive". */
-function matchEnglishAddress(note: Note, suffix: Token): IdentifierSpan | null {
+function matchEnglishStreet(note: Note, suffix: Token): IdentifierSpan | null {
   const isAmbiguous = AMBIGUOUS_STREET_SUFFIXES.has(suffix.folded);
-  if ((!isAmbiguous && !STREET_SUFFIXES.has(suffix.folded)) || suffix.separator === '') return null;
-  const isNameWord = (token: Token): boolean =>
-    isNumberSuffix(token) ||
-    isOrdinalWord(token.folded, note.language) ||
-    (note.isContentWord(token) &&
-      !isNumeric(note, token) &&
-      !UNITS.has(token.folded) &&
-      (token.isCapitalized || !suffix.isCapitalized));
-  const nameStart = extendRun(suffix, 3, ({ isAdjacent, previous }) =>
-    isAdjacent && isNameWord(previous) ? previous : null,
-  );
-  if (nameStart === suffix) return null;
+  if (!(isAmbiguous || STREET_SUFFIXES.has(suffix.folded)) || isNumberSuffix(suffix)) return null;
+  const nameStart = findEnglishNameStart(note, suffix);
+  const isNumberedStreet = !isAmbiguous && suffix.isAdjacent && suffix.previous.type === 'digits';
+  if (nameStart === suffix && !isNumberedStreet) return null;
+
   const first = includeHouseNumber(note, nameStart);
   const hasNumber = first !== nameStart;
-  const hasCue = ADDRESS_CUES.has(getPreviousWord(first));
-  const hasUncommonName = note.isUncommonWord(suffix.previous);
+  const hasPreposition = ADDRESS_PREPOSITIONS.has(getPreviousWord(first));
+  const isProperName = hasNameCasing(suffix) || note.isUncommonWord(suffix.previous);
   const isAddress = isAmbiguous
-    ? (hasNumber && (suffix.isCapitalized || hasCue || hasUncommonName)) ||
-      (getPreviousWord(first) === 'on' &&
-        suffix.folded !== 'dr' &&
-        (hasNameCasing(suffix) || hasUncommonName))
-    : hasNumber || hasCue || hasNameCasing(suffix) || hasUncommonName;
-  return isAddress
-    ? createSpan(
-        hasNumber || hasCue || suffix.isCapitalized ? first : suffix.previous,
-        includeDetails(note, suffix),
-        'address',
-      )
-    : null;
+    ? (hasNumber && (hasPreposition || isProperName)) || (isProperName && getPreviousWord(first) === 'on')
+    : hasNumber || hasPreposition || isProperName;
+  if (!isAddress) return null;
+  const isStartKnown = hasNumber || hasPreposition || suffix.isCapitalized;
+  return createSpan(isStartKnown ? first : suffix.previous, includeDetails(note, suffix), 'address');
+}
+
+function listRomanceNameWords(note: Note, prefix: Token): Token[] {
+  const words: Token[] = [];
+  for (const token of [prefix.next, ...listFollowingTokens(prefix.next, MAX_NAME_WORD_COUNT)]) {
+    // An article directly after a name starts the next phrase.
+    if (ARTICLES.has(token.folded) && token.previous === words.at(-1)) break;
+    if (NAME_CONNECTORS.has(token.folded)) continue;
+    const endsName = isNumeric(note, token) || NUMBER_LABELS.has(token.folded) || !note.isContentWord(token);
+    if (endsName || (words.at(-1)?.isCapitalized && !token.isCapitalized)) break;
+    words.push(token);
+  }
+  return words;
 }
 
 /** Matches "Rua das Flores, 12" and "calle mayor doce", but not "na rua com medo". */
-function matchRomanceAddress(note: Note, prefix: Token): IdentifierSpan | null {
-  if (!STREET_PREFIXES.has(prefix.folded)) return null;
-  const isAbbreviated = prefix.text.length <= 2;
-  if (isAbbreviated && !/^[./]/.test(prefix.next.separator) && prefix.folded !== 'av') return null;
-  const anchor = prefix.next.isAdjacent || /^[./] ?$/.test(prefix.next.separator) ? prefix.next : null;
-  if (!anchor) return null;
-  let nameEnd: Token | null = null;
-  let isProperName = false;
-  for (const token of [anchor, ...listFollowingTokens(anchor, MAX_NAME_WORD_COUNT)]) {
-    if (nameEnd && token.previous === nameEnd && ARTICLES.has(token.folded)) break;
-    if (NAME_PARTICLES.has(token.folded) && token.folded.length > 1) continue;
-    const isName =
-      nameEnd === null && isNumeric(note, token)
-        ? !isAbbreviated && !note.isContentWord(token)
-        : note.isContentWord(token) && !isNumeric(note, token);
-    if (!isName || (nameEnd?.isCapitalized && !token.isCapitalized) || UNIT_WORDS.has(token.folded)) break;
-    isProperName ||= token.isCapitalized || note.getWordClass(token) === 'name';
-    nameEnd = token;
-  }
+function matchRomanceStreet(note: Note, prefix: Token): IdentifierSpan | null {
+  const isShort = SHORT_STREET_PREFIXES.has(prefix.folded);
+  const separatorPattern = isShort ? /^[./] ?$/ : /^\.? $/;
+  if (!(isShort || STREET_PREFIXES.has(prefix.folded)) || !separatorPattern.test(prefix.next.separator))
+    return null;
+  if (prefix.next.isSentenceStart && !isShort && prefix.text.length > MAX_ABBREVIATION_LENGTH) return null;
+  const words = listRomanceNameWords(note, prefix);
+  const nameEnd = words.at(-1);
   if (!nameEnd) return null;
+
+  const properEnd = words.filter((word) => word.isCapitalized || note.getWordClass(word) === 'name').at(-1);
   const last = includeDetails(note, nameEnd);
-  const hasNumber = last !== nameEnd && !/^(?:um|uma|un|una)$/.test(nameEnd.next.folded);
-  if (
-    isAbbreviated && prefix.folded !== 'av' ? hasNumber && isProperName : hasNumber && note.language !== 'en'
-  )
+  const hasNumber =
+    last !== nameEnd && !INDEFINITE_ARTICLES.has(nameEnd.next.folded) && !nameEnd.next.isCapitalized;
+  if (hasNumber && (properEnd || !(isShort || note.language === 'en')))
     return createSpan(prefix, last, 'address');
-  if (!isProperName || (isAbbreviated && prefix.folded !== 'av') || prefix.folded === 'via') return null;
-  const properEnd = [nameEnd, ...listPrecedingTokens(nameEnd, MAX_NAME_WORD_COUNT)].find(
-    (token) => token.isCapitalized || note.isUncommonWord(token),
+  return properEnd && !isShort ? createSpan(prefix, properEnd, 'address') : null;
+}
+
+/** Matches "Calle 28 # 12-40" and "rua 7, número 12". */
+function matchNumberedStreet(note: Note, prefix: Token): IdentifierSpan | null {
+  const number = NUMBERED_STREET_PREFIXES.has(prefix.folded) ? parseNumber(prefix.next, note.language) : null;
+  const last = number && includeDetails(note, number.last);
+  return last && last !== number.last ? createSpan(prefix, last, 'address') : null;
+}
+
+/** Matches "Los Aromos 455, depto 31", where only the apartment shows that it is an address. */
+function matchStreetBeforeApartment(note: Note, label: Token): IdentifierSpan | null {
+  const houseNumber = label.previous;
+  if (!APARTMENT_LABELS.has(label.folded) || houseNumber.type !== 'digits') return null;
+  if (!note.isContentWord(houseNumber.previous)) return null;
+  const first = extendRun(houseNumber.previous, MAX_NAME_WORD_COUNT, ({ isAdjacent, previous }) =>
+    isAdjacent && previous.isCapitalized ? previous : null,
   );
-  return createSpan(prefix, hasNumber ? last : (properEnd ?? nameEnd), 'address');
+  return createSpan(first, includeDetails(note, houseNumber), 'address');
+}
+
+/** Matches "lives at 42 Larkspur" and "vive en Gorriti 4500", which lack a word for "street". */
+function matchResidence(note: Note, first: Token): IdentifierSpan | null {
+  if (!followsPhrase(first, RESIDENCE_CUES)) return null;
+  const houseNumberEnd = parseNumber(first, note.language)?.last;
+  const beforeName = houseNumberEnd ?? first.previous;
+  const nameEnd = extendRun(beforeName, MAX_NAME_WORD_COUNT, ({ next }) =>
+    next.isAdjacent && (next.isCapitalized || note.isUncommonWord(next)) ? next : null,
+  );
+  const hasNumber =
+    houseNumberEnd !== undefined ||
+    (note.language !== 'en' &&
+      nameEnd.next.isAdjacent &&
+      isNumeric(note, nameEnd.next) &&
+      !INDEFINITE_ARTICLES.has(nameEnd.next.folded));
+  return nameEnd !== beforeName && hasNumber
+    ? createSpan(first, includeDetails(note, nameEnd), 'address')
+    : null;
 }
 
 function matchPostBox(note: Note, first: Token): IdentifierSpan | null {
@@ -162,13 +146,18 @@ function matchPostBox(note: Note, first: Token): IdentifierSpan | null {
     : null;
 }
 
+const MATCHERS = [
+  matchEnglishStreet,
+  matchRomanceStreet,
+  matchNumberedStreet,
+  matchStreetBeforeApartment,
+  matchPostBox,
+  matchResidence,
+];
+
 export function findStreetAddresses(note: Note): IdentifierSpan[] {
   return [
-    ...scanTokens(
-      note.words,
-      (word) =>
-        matchEnglishAddress(note, word) ?? matchRomanceAddress(note, word) ?? matchPostBox(note, word),
-    ),
+    ...MATCHERS.flatMap((match) => scanTokens(note.tokens, (token) => match(note, token))),
     ...[POSTCODE_PATTERN, SECTOR_ADDRESS_PATTERN].flatMap((pattern) =>
       findPatternSpans(note, pattern, 'address'),
     ),

@@ -3,7 +3,8 @@ import type { Note } from '../text/Note';
 import { followsPhrase, getPreviousWord, hasNameCasing, matchPhrase, type Token } from '../text/tokenize';
 import { WordList } from '../text/WordList';
 import { GIVEN_NAMES } from '../wordLists/givenNames';
-import { MONTHS } from '../wordLists/grammar';
+import { MONTHS, NAME_CONNECTORS } from '../wordLists/grammar';
+import { THERAPY_WORDS } from '../wordLists/therapyWords';
 import { TOWNS } from '../wordLists/towns';
 import {
   followsRelativeOrRole,
@@ -18,22 +19,23 @@ const MAX_NAME_WORD_COUNT = 3;
 const MIN_UNKNOWN_NAME_LENGTH = 5;
 const PLACE_PREPOSITIONS = new WordList('in near outside into around em en');
 const PLACE_CUES = new WordList(`
-  moved_to move_to moving_to moves_to moved_from back_to back_from relocated_to relocating_to drove_to drive_to
-  driving_to flew_to flying_to fly_to trip_to went_to going_to travel_to travelling_to traveling_to commute_to
-  commutes_to commuting_to originally_from lives_in live_in living_in lived_in grew_up_in born_in town_of
-  village_of mora_em morar_em morava_em morou_em mora_no mora_na mudou_para mudou_pra mudar_para mudar_pra
-  mudanca_para viagem_para viagem_pra viajou_para viajou_pra viajar_para voltar_para voltar_pra voltou_para
-  voltou_de veio_de foi_para foi_pra natural_de nasceu_em cidade_de interior_de bairro bairro_de bairro_do
-  vive_en vivia_en vivir_en mudo_a mudarse_a mudanza_a viaje_a viajo_a viajar_a volver_a_su nacio_en pueblo_de
-  ciudad_de barrio barrio_de traslado_a`);
+  moved_to move_to moving_to moves_to moved_from back_to back_from relocated_to relocating_to drove_to
+  drive_to driving_to flew_to flying_to fly_to trip_to went_to going_to travel_to travelling_to traveling_to
+  commute_to commutes_to commuting_to originally_from lives_in live_in living_in lived_in grew_up_in born_in
+  town_of village_of mora_em morar_em morava_em morou_em mora_no mora_na mudou_para mudou_pra mudar_para
+  mudar_pra mudanca_para viagem_para viagem_pra viajou_para viajou_pra viajar_para voltar_para voltar_pra
+  voltou_para voltou_de veio_de foi_para foi_pra natural_de nasceu_em cidade_de interior_de bairro bairro_de
+  bairro_do vive_en vivia_en vivir_en mudo_a mudarse_a mudanza_a viaje_a viajo_a viajar_a volver_a_su
+  nacio_en pueblo_de ciudad_de barrio barrio_de traslado_a over_from visiting_from down_from up_from
+  viagem_a`);
 const WEAK_PLACE_CUES = new WordList('to from of de para pra a no na do da desde');
 const NAME_PREFIXES = new WordList(`
   north south east west new port fort lake mount san santa santo sao vila villa rio jardim parque puerto
-  porto monte cerro sierra`);
+  porto monte cerro sierra royal great upper lower`);
 const NAME_SUFFIXES = new WordList(
   'city county falls springs heights beach creek valley bay hills park island',
 );
-const NAME_CONNECTORS = new WordList('de del da do das dos la upon');
+
 const TOWN_ENDING =
   /.{3}(?:ville|town|ton|burgh?|borough|bury|ford|field|wood|mouth|chester|shire|wick|dale|polis|landia)$/;
 
@@ -53,7 +55,8 @@ function isListedTown(note: Note, first: Token, last: Token): boolean {
 
 function isUnlistedTown(note: Note, first: Token): boolean {
   const wordClass = note.getWordClass(first);
-  if (wordClass === 'function' || wordClass === 'allowed' || MONTHS.has(first.folded)) return false;
+  if (wordClass === 'function' || wordClass === 'allowed') return false;
+  if (MONTHS.has(first.folded) || THERAPY_WORDS.has(first.folded)) return false;
   const hasPreposition = PLACE_PREPOSITIONS.has(getPreviousWord(first));
   if (hasNameCasing(first)) {
     if (followsPhrase(first, PLACE_CUES)) return true;

@@ -1,6 +1,7 @@
 import { detectLanguage, type NoteLanguage } from '../../recordReview/detectLanguage';
-import { classifyWord, type WordClass } from './classifyWord';
-import { foldInPlace, tokenize, type Token } from './tokenize';
+import { DETERMINERS } from '../wordLists/grammar';
+import { classifyWord, isNounLikeName, type WordClass } from './classifyWord';
+import { foldInPlace, getPreviousWord, tokenize, type Token } from './tokenize';
 
 const MIN_CAPITALIZED_WORD_COUNT = 2;
 
@@ -30,7 +31,16 @@ export class Note {
     if (token.next.folded === 't' && /^['’]$/.test(token.next.separator)) return 'function';
     const wordClass = this.classesByWord.get(token.folded) ?? classifyWord(token.folded, this.language);
     this.classesByWord.set(token.folded, wordClass);
-    return wordClass;
+    const isNoun =
+      wordClass === 'name' &&
+      !token.isCapitalized &&
+      this.followsDeterminer(token) &&
+      isNounLikeName(token.folded, this.language);
+    return isNoun ? 'ordinary' : wordClass;
+  }
+
+  followsDeterminer(token: Token): boolean {
+    return DETERMINERS[this.language].has(getPreviousWord(token));
   }
 
   /** True for a word that has no meaning other than a name, or that no list holds. */

@@ -5,12 +5,13 @@ import { EPONYMS } from '../wordLists/eponyms';
 import { GIVEN_NAMES } from '../wordLists/givenNames';
 import { FUNCTION_WORDS, MONTHS, RELATIVES, ROLES, TITLES, UNITS } from '../wordLists/grammar';
 import { PORTUGUESE_WORDS } from '../wordLists/portugueseWords';
+import { RARE_ENGLISH_WORDS } from '../wordLists/rareEnglishWords';
 import { SPANISH_WORDS } from '../wordLists/spanishWords';
 import { SURNAMES } from '../wordLists/surnames';
 import { TOWNS } from '../wordLists/towns';
 import { identifyMedication } from './medications';
 import { isNumberWord } from './numberWords';
-import type { WordList } from './WordList';
+import { WordList } from './WordList';
 
 /** An 'ordinary' word can also be a name, such as "hope". A 'name' is a listed name and nothing else. */
 export type WordClass = 'function' | 'allowed' | 'eponym' | 'ordinary' | 'name' | 'unknown';
@@ -25,7 +26,16 @@ interface Vocabulary {
   derivation: RegExp;
 }
 
+// Far more often a name than a noun, unless a determiner precedes.
+const NOUN_LIKE_NAMES = new WordList(`
+  carol daisy dolly heather holly iris ivy jack jade jasmine kitty laurel lily mason mike opal pearl poppy
+  robin rod ruby sherry violet walker willow alba amparo angel aurora azucena candela caridad margarita
+  margarida paloma perla piedad rocio rosario salvador violeta leao lobo leon pinto cordeiro cordero`);
 const MIN_STEM_LENGTH = 3;
+const MIN_TYPO_LENGTH = 6;
+const MAX_TYPO_LENGTH = 16;
+const JARGON_ENDING =
+  /(?:[^aeiou]ic|[nrtiu]al|ing|[^e]ed|ish|oid|[ae]n(?:t|ce|cy)|ate|ory|ble|[lsmgx]ias?|sis|[^aeilk]y)$/;
 const ROMANCE_BASE_ENDINGS = ['', 'o', 'a', 'e', 'ar', 'er', 'ir'];
 const ROMANCE_PREFIX = /^(?:auto|des|hiper|hipo|psico|neuro|sobre|anti|pre|re|in|im|ex)(?=.{5})/;
 
@@ -80,6 +90,31 @@ function isDerivedForm(word: string, vocabulary: Vocabulary): boolean {
   );
 }
 
+/** True for an unlisted word that looks like jargon, or like a typo of a listed word. */
+export function resemblesEnglishWord(word: string): boolean {
+  if (JARGON_ENDING.test(word) || isInflectedForm(word, { ...VOCABULARIES.en, words: RARE_ENGLISH_WORDS }))
+    return true;
+  if (word.length < MIN_TYPO_LENGTH || word.length > MAX_TYPO_LENGTH) return false;
+  // The first and last letters are left alone, since changing them turns many names into words.
+  for (let index = 1; index < word.length - 1; index++) {
+    const [head, letter, tail] = [word.slice(0, index), word.charAt(index), word.slice(index + 1)];
+    const corrections = [
+      head + tail,
+      head + letter + letter + tail,
+      head + tail.charAt(0) + letter + tail.slice(1),
+    ];
+    if (corrections.some((correction) => isInflectedForm(correction, VOCABULARIES.en))) return true;
+  }
+  return false;
+}
+
+/** True for a listed name that is a noun after a determiner, such as "angel" or "barrios". */
+export function isNounLikeName(word: string, language: NoteLanguage): boolean {
+  return (
+    NOUN_LIKE_NAMES.has(word) || (word.endsWith('s') && VOCABULARIES[language].words.has(word.slice(0, -1)))
+  );
+}
+
 function isListedName(word: string): boolean {
   return GIVEN_NAMES.has(word) || SURNAMES.has(word) || TOWNS.has(word);
 }
@@ -95,6 +130,11 @@ export function classifyWord(word: string, language: NoteLanguage): WordClass {
   const isOrdinary =
     [MONTHS, RELATIVES, ROLES, TITLES, UNITS].some((list) => list.has(word)) ||
     isDerivedForm(word, VOCABULARIES[language]) ||
+    (language !== 'en' &&
+      isInflectedForm(word, {
+        ...VOCABULARIES[language],
+        words: language === 'pt' ? SPANISH_WORDS : PORTUGUESE_WORDS,
+      })) ||
     LANGUAGES.some((other) => FUNCTION_WORDS[other].has(word) || VOCABULARIES[other].words.has(word));
   return isOrdinary ? 'ordinary' : 'unknown';
 }

@@ -21,9 +21,9 @@ export interface Token extends TextRange {
 }
 
 const MAX_PHRASE_LENGTH = 4;
-// A soft hyphen or a zero-width character does not end a word.
+// A soft hyphen or a zero-width character does not end a word, and an ordinal indicator does not start one.
 const TOKEN_PATTERN = new RegExp(
-  `(${PLACEHOLDER_PATTERN.source})|(\\d+)|\\p{L}[\\p{L}\\p{M}\\u00AD\\u200B-\\u200D]*`,
+  `(${PLACEHOLDER_PATTERN.source})|(\\d+)|(?![ºª])\\p{L}[\\p{L}\\p{M}\\u00AD\\u200B-\\u200D]*`,
   'giu',
 );
 const NON_ASCII_CHARACTER = /[^\0-\x7F]/g;

@@ -878,21 +878,21 @@ manicure manicurist manifest manifestation manifesto manifold manipulate manipul
 manlier manliest manliness mannequin mannerism manners mannish manoeuvre manor manpower mansion manslaughter
 mantel mantelpiece mantle mantra manual manufacture manufacturers manure manuscript many map maple mappings
 mar marathon marble march mare mares margarine margin marginal marigold marijuana marinade marinas marinate
-marine mariners marionette marital maritime mark markdown markedly markers market marketability marketers
-marketplace markings marks marksman marksmen markup marmalade maroon marquee marriage marrieds marrow marry
-marsh marshal marshier marshiest marshmallow marshy marsupial mart martial martyr martyrdom marvel marvellous
-marvelous mas mascara mascot masculine masculinity mash mask masochism masochist masochistic masonry masons
-masquerade massacre massage masses masseur masseuse massive mast mastered masterful mastering masterly
-mastermind masterpiece masters mastery masticate masturbate masturbation mat matador match matchbook matchbox
-matchmaker matchmaking matchstick mate material materialise materialism materialist materialistic materialize
-maternal maternity math mathematical mathematician mathematics matinee matriarch matriarchal matriarchy
-matrices matriculate matriculation matrimonial matrimony matrix matron matte mattered mattering matters
-mattress matts mature maturest maturity maudlin maul mausoleum mauve maverick mawkish maxed maxes maxim maxima
-maximal maximise maximize maximum maxing may maybe mayday mayhem mayonnaise mayor maze me meadow meager meagre
-meal mealier mealiest mealtime mealy mean meander meaningful meaningless meanings meant meantime meanwhile
-measles measlier measliest measly measurable measure measurements meat meatball meatier meatiest meatloaf
-meatloaves meaty meccas mechanic mechanical mechanisation mechanise mechanism mechanization mechanize medal
-medalist medallion medallist meddle meddlers meddlesome media median mediate mediation mediator medical
+marine mariners marines marionette marital maritime mark markdown markedly markers market marketability
+marketers marketplace markings marks marksman marksmen markup marmalade maroon marquee marriage marrieds
+marrow marry marsh marshal marshier marshiest marshmallow marshy marsupial mart martial martyr martyrdom
+marvel marvellous marvelous mas mascara mascot masculine masculinity mash mask masochism masochist masochistic
+masonry masons masquerade massacre massage masses masseur masseuse massive mast mastered masterful mastering
+masterly mastermind masterpiece masters mastery masticate masturbate masturbation mat matador match matchbook
+matchbox matchmaker matchmaking matchstick mate material materialise materialism materialist materialistic
+materialize maternal maternity math mathematical mathematician mathematics matinee matriarch matriarchal
+matriarchy matrices matriculate matriculation matrimonial matrimony matrix matron matte mattered mattering
+matters mattress matts mature maturest maturity maudlin maul mausoleum mauve maverick mawkish maxed maxes
+maxim maxima maximal maximise maximize maximum maxing may maybe mayday mayhem mayonnaise mayor maze me meadow
+meager meagre meal mealier mealiest mealtime mealy mean meander meaningful meaningless meanings meant meantime
+meanwhile measles measlier measliest measly measurable measure measurements meat meatball meatier meatiest
+meatloaf meatloaves meaty meccas mechanic mechanical mechanisation mechanise mechanism mechanization mechanize
+medal medalist medallion medallist meddle meddlers meddlesome media median mediate mediation mediator medical
 medicate medication medicinal medicine medieval mediocre mediocrity meditate meditation medium medley meek
 meet meetinghouse meetings megabyte megalomania megalomaniac megaphone megaton melancholy melded melding melds
 melee mellow melodic melodious melodrama melodramatic melody melon melt meltdown member membership membrane
@@ -1201,8 +1201,8 @@ rectum recuperate recuperation recur recurrence recurrent recursion recursive re
 reddish redeem redefine redefinition redemption redesign redevelop redevelopments redhead redid redirect
 redirection rediscover redistribute redistribution redneck redo redone redouble redraft redraw redress redskin
 reduce reduction redundancy redundant redwood reed reeducate reeducation reef reek reel reelect reelection
-reenact reenactments reentry refer referee reference referendum reffed reffing refill refinance refine
-refinements refinery refinish reflect reflection reflective reflector reflex reflexive reform reformat
+reenact reenactments reentry refer referee reference referendum referral reffed reffing refill refinance
+refine refinements refinery refinish reflect reflection reflective reflector reflex reflexive reform reformat
 reformation reformers refraction refrain refresh refreshingly refreshments refrigerate refrigeration
 refrigerator refuel refuge refugee refund refurbish refurbishments refusal refuse refutation refute regain
 regal regale regalia regard regatta regenerate regeneration regent reggae regime regimen regiment regimental

@@ -56,6 +56,13 @@ export const NAME_PARTICLES = new WordList(
   'al bin da das de del della den der di do dos du el la las le los van von y e',
 );
 
+export const NAME_SUFFIXES = new WordList('jr sr ii iii iv');
+
+/** Lower-case words inside the name of a street, a town or an organization. */
+export const NAME_CONNECTORS = new WordList('of upon de del da do das dos el la las les los');
+
+export const CONJUNCTIONS = new WordList('and e y');
+
 export const TITLES = new WordList(`
   mr mrs ms mx mister missus dr dra drs prof profa sr sra srta dona dna doutor doutora doctora senhor senhora
   senor senora senorita rev reverend fr imam rabbi sheikh sgt lic licenciado licenciada sir dame`);
@@ -64,28 +71,34 @@ export const TITLES = new WordList(`
 export const AMBIGUOUS_TITLES = new WordList('miss doctor don seu d professor');
 
 export const RELATIVES = new WordList(`
-  mother mom mum mommy mummy father dad daddy stepmother stepmom stepmum stepfather stepdad son sons daughter
-  daughters stepson stepdaughter brother brothers sister sisters bro sis stepbrother stepsister sibling twin
-  twins wife husband hubby spouse partner ex fiance fiancee boyfriend girlfriend bf gf aunt auntie aunty uncle
-  cousin niece nephew grandmother grandma granny gran nan nana grandfather grandpa grandad granddad grandson
-  granddaughter godmother godfather law baby toddler kid kids child children eldest oldest youngest parents
-  mae pai madrasta padrasto filho filha filhos filhas enteado enteada irmao irma irmaos irmas esposa esposo
-  marido mulher companheiro companheira namorado namorada noivo noiva ficante tio tia primo prima sobrinho
-  sobrinha avo vo vovo neto neta netos sogro sogra cunhado cunhada genro nora madrinha padrinho afilhado
-  afilhada cacula bebe madre padre mama papa madrastra padrastro hijo hija hijos hijas hermano hermana hermanos
-  hermanas mujer pareja expareja exmarido exmujer novio novia exnovio exnovia sobrino sobrina abuelo abuela
-  nieto nieta nietos suegro suegra yerno nuera madrina padrino nino nina`);
+  mother mom mum mommy mummy father dad daddy stepmother stepmom stepmum stepfather stepdad son sons
+  daughter daughters stepson stepdaughter brother brothers sister sisters bro sis stepbrother stepsister
+  sibling twin twins wife husband hubby spouse partner ex fiance fiancee boyfriend girlfriend bf gf aunt
+  auntie aunty uncle cousin niece nephew grandmother grandma granny gran nan nana grandfather grandpa
+  grandad granddad grandson granddaughter godmother godfather law baby toddler kid kids child children
+  eldest oldest youngest parents mae pai madrasta padrasto filho filha filhos filhas enteado enteada irmao
+  irma irmaos irmas esposa esposo marido mulher companheiro companheira namorado namorada noivo noiva
+  ficante tio tia primo prima sobrinho sobrinha avo vo vovo neto neta netos sogro sogra cunhado cunhada
+  genro nora madrinha padrinho afilhado afilhada cacula bebe madre padre mama papa madrastra padrastro hijo
+  hija hijos hijas hermano hermana hermanos hermanas mujer pareja expareja exmarido exmujer novio novia
+  exnovio exnovia sobrino sobrina abuelo abuela nieto nieta nietos suegro suegra yerno nuera madrina padrino
+  nino nina mil fil sil bil stepsis stepbro dtr exwife exhusband grandchild godson goddaughter lover crush
+  bisavo irmazinha irmaozinho maninha nene hermanito hermanita abuelita cunado cunada pololo polola`);
 
 export const ROLES = new WordList(`
   friend friends bestie mate roommate flatmate housemate neighbor neighbour colleague coworker boss manager
   supervisor teacher tutor coach classmate sponsor landlord landlady lawyer attorney solicitor therapist
   counselor counsellor psychiatrist psychologist gp pcp nurse midwife worker caseworker carer nanny pastor
-  priest vicar officer detective judge principal headteacher mentor dietitian pediatrician doctor miss professor
-  amigo amiga amigos amigas colega vizinho vizinha chefe gerente patrao patroa socio socia professora
-  coordenador coordenadora diretor diretora orientador orientadora advogado advogada psiquiatra psicologo
-  psicologa terapeuta medico medica neuro neurologista nutricionista pediatra fono cuidadora baba pastora
-  compadre comadre companero companera vecino vecina jefe jefa encargado encargada profesor profesora profe
-  maestro maestra tutora entrenador entrenadora abogado abogada enfermera enfermero supervisora`);
+  priest vicar officer detective judge principal headteacher mentor dietitian pediatrician doctor miss
+  professor amigo amiga amigos amigas colega vizinho vizinha chefe gerente patrao patroa socio socia
+  professora coordenador coordenadora diretor diretora orientador orientadora advogado advogada psiquiatra
+  psicologo psicologa terapeuta medico medica neuro neurologista nutricionista pediatra fono cuidadora baba
+  pastora compadre comadre companero companera vecino vecina jefe jefa encargado encargada profesor
+  profesora profe maestro maestra tutora entrenador entrenadora abogado abogada enfermera enfermero
+  supervisora advisor adviser foreman lead director owner client classmates colleagues teammate buddy pal
+  girl boy guy lady bully interpreter physio doula chaplain senco psychiatry lecturer instructor trainer
+  sitter babysitter encarregado encarregada gestor gestora lider amiguinho amiguinha coleguinha menina
+  menino rapaz moca padrino chico chica amante rep cellie cellmate parcero ingeniero`);
 
 /** Verbs whose subject is usually a person. Regular past tenses are recognized by their ending. */
 export const PERSON_VERBS = new WordList(`
@@ -102,12 +115,14 @@ export const PERSON_VERBS = new WordList(`
 
 /** Words whose object is usually a person. */
 export const PERSON_OBJECT_CUES = new WordList(`
-  with w told tell tells telling asked ask asks met meet saw see seeing called call calls calling rang phoned
-  texted texting emailed messaged married dating visited visiting confronted blames misses per named
-  talk_to talked_to talking_to spoke_to speak_to spoken_to said_to letter_to refer_to referred_to referred_by
-  text_from call_from message_from email_from heard_from divorce_from separated_from name_is
-  com com_o com_a c_o c_a pro pra pelo pela para_o para_a chamado chamada chama atendi segundo
-  con llamado llamada llama segun dijo_a llamo_a llamar_a vio_a ver_a conocio_a visito_a derivo_a`);
+  with w told tell tells telling asked ask asks met meet saw see seeing called call calls calling rang
+  phoned texted texting emailed messaged married dating visited visiting confronted blames misses per named
+  talk_to talked_to talking_to spoke_to speak_to spoken_to said_to letter_to refer_to referred_to
+  referred_by text_from call_from message_from email_from heard_from divorce_from separated_from name_is com
+  com_o com_a c_o c_a pro pra pelo pela para_o para_a chamado chamada chama atendi segundo con llamado
+  llamada llama segun dijo_a llamo_a llamar_a vio_a ver_a conocio_a visito_a derivo_a vino llego chegou veio
+  ligou acude messages_from texts_from calls_from casa_do casa_da casa_de cuidando_da cuidando_do cuida_da
+  cuida_do saudade_da saudade_do ciume_da ciume_do tal_de un_tal una_tal`);
 
 /** Words that follow a quantity. */
 export const UNITS = new WordList(`

@@ -1,6 +1,6 @@
 /** Each entry is a generic name, then its brands and irregular translations, joined by slashes. */
 export const MEDICATION_NAMES = `
-acamprosate/campral agomelatine/valdoxan alprazolam/xanax/trankimazin/tafil amisulpride/solian
+acamprosate/campral agomelatine/valdoxan alprazolam/xanax/trankimazin/tafil/alplax/apraz amisulpride/solian
 amitriptyline/elavil/tryptizol/amytril amphetamine/adderall/anfetamina aripiprazole/abilify/aristab
 armodafinil/nuvigil asenapine/saphris atomoxetine/strattera/atentah baclofen/baclofeno brexpiprazole/rexulti
 bromazepam/lexotan/lexatin/lexotanil buprenorphine/suboxone/subutex
@@ -36,5 +36,14 @@ topiramate/topamax tramadol tranylcypromine/parnate trazodone/desyrel/donaren/de
 valproate/depakote/depakene/depakine/epilim/divalproex/divalproato varenicline/chantix/champix
 venlafaxine/effexor/efexor/venlift/vandral vilazodone/viibryd viloxazine/qelbree
 vortioxetine/trintellix/brintellix zaleplon ziprasidone/geodon zolpidem/ambien/stilnox
-zopiclone/imovane/zimovane zuclopenthixol/clopixol
+zopiclone/imovane/zimovane zuclopenthixol/clopixol apixaban/eliquis rivaroxaban/xarelto
+warfarin/coumadin/marevan/sintrom atorvastatin/lipitor rosuvastatin/crestor amlodipine/norvasc/anlodipino
+salbutamol/albuterol/ventolin/aerolin montelukast/singulair adalimumab/humira methotrexate/metotrexato
+tamoxifen isotretinoin/accutane/roaccutane/roacutan sildenafil/viagra tadalafil/cialis finasteride/propecia
+spironolactone/espironolactona ondansetron/zofran aspirin/aspirina
+dipyrone/dipirona/metamizol/nolotil/novalgina cetirizine/zyrtec dextromethorphan/auvelity zuranolone/zurzuvae
+xanomeline/cobenfy loflazepate/victan mexazolam/sedoxil cloxazolam/olcadil clotiazepam/distensan
+ketazolam/sedotime tianeptine/stablon mianserin biperiden/akineton/biperideno benztropine/cogentin phentermine
+sibutramine liraglutide/saxenda progesterone levodopa/sinemet/prolopa phenobarbital/gardenal
+phenytoin/dilantin/fenitoina valerian/valeriana
 `;

@@ -1,142 +1,470 @@
 import { WordList } from '../text/WordList';
 
-/** Base forms, irregular forms, and inflections that are also names. */
+/** Base and irregular forms, partly from es-compromise. See NOTICE.md. */
 export const SPANISH_WORDS = new WordList(`
-abandonar abandono abierto abogado abordar aborto abrazar abrazo abrir abstinencia abuelo aburrido aburrir
-abusar abuso acabar academia acceder acceso accidente aceptar acerca acercar aclarar acompanar aconsejar
-acordar acosar acoso acostar actitud activar activo acto actual actuar acudir acuerda acuerdo acuesta acumular
-acusar adaptar adecuado adelante adelgazar ademas adherencia adicto admitir adolescente adoptar adulto afectar
-afectivo afecto afirmar afrontar agenda agendar agitar agobiar agobio agosto agotar agradable agradecer
-agredir agresivo agua aguantar agudo ahogar ahogo ahorrar aire aislar ajustar ajuste alarma alcanzar alcohol
-alegre alegria alejar alerta alimentar alimento aliviar alivio alma almorzar almuerza almuerzo alquiler alta
-alterar alternativa alto alumno ama amable amado amanecer amante amar amarillo ambiente ambivalente amenaza
-amenazar amigo amistad amor amplio analisis analizar anciano andar anillo animal animar animo aniversario ano
-anoche anotar ansiedad ansioso anterior anticipar antiguo anular anunciar apagar aparecer apartamento apartar
-apatia apego apellido apenas apetecer apetito aplazar aplicar aportar apostar apoyar apoyo apreciar aprender
-apretar aprieta aprobar aprox apuesta apuntar arbol area arma armario armas arreglar arrepentir arriba asco
-asear asegurar aseo asertivo asignar asignatura asistir asociar aspecto asumir asunto asustar atacar ataque
-atender atento atiende atracon atras atrasar atrever audiencia audio aula aumentar aumento ausencia ausente
-auto autobus autocritica autocuidado autoestima autoexigencia autolesion autorregistro avance avanzar aventura
-avergonzar avion avisar aviso ayuda ayudar ayuno azul bailar baile baja bajar bajo bajon balance banar banco
-banda bano bar barrera barrio base basico bastante basura bateria bebe beber bebida beca bella bello beneficio
-beso biblioteca bicicleta bienestar blanca blanco bloquear bloqueo boca boda bolsa bonito borde borracho
-borrar botella bravo brazo breve broma bronca brote bueno burla burlar buscar busqueda caballo cabeza cabo
-cabra cadena cae caer cafe caida caigo caja callar calle calma calmar calor cama camas cambiar cambio caminar
-caminata camino camion campo campos cana canales cancelar cancer cansancio cansar cantar capaz cara caracter
-carcel carga cargar cargo carino carne caro carrera carretera carro carta casa casar casas caso castigar
-castigo causa causar cayo celebrar celos celoso celular cena cenar central centrar centro cerca cercano
-cerebro cerrar certificado cerveza charla chat chico chocar choque ciclo cielo cierra cierre cierto cigarro
-cine circulo cirugia cita citar ciudad clara claro clase clave cliente clinica cobrar cocaina coche cocina
-cocinar coger cognitivo coherente coincidir colaborar cole colega colegio colgar colocar color comedor
-comentar comentario comenzar comer comida comienza comienzo companero compania comparar compartir completar
-completo complicar comportar compra comprar comprender comprobar comprometer compromiso comun comunicar
-concentrar concreto conduce conducir conducta conductual conectar confesar confianza confiar confiesa
-confirmar conflicto confundir confuso conjunto conocer consciente consecuencia conseguir consejo conservar
-considerar consigue constante construir consuelo consulta consultar consultorio consumir consumo contactar
-contacto contar contener contenido contento contestar contexto continuar conto contrato control controlar
-convencer conversar convivir copa copia corazon coro corona corporal correcto corregir correo correr cortar
-corte cortes corto cosa costa costar costumbre crear crecer cree creencia creer creyo crianza criar crisis
-criterio critica criticar cronico cruz cruzar cuaderno cuadro cuarto cubrir cuchillo cuelga cuello cuenta
-cuento cuerpo cuesta cuestionar cuestionario cuidado cuidador cuidar culpa culpable culpar cumpleanos cumplir
-cunado cura curso custodia da daba dan danar dando dano dar dato dcha deber deberes debil decia decidir decir
-declarar dedicar dedo defender defensa deficit defiende definir dejar delante delgado demanda demasiado
-demostrar demuestra dentro denuncia denunciar departamento depender deporte depresivo deprimir derecho derivar
-desahogar desaparecer desarrollar desarrollo desayunar desayuno desbordar descansar descanso descartar
-desconectar desconfiar describir descubrir desear deseo desesperanza despacho despedir despertar despide
-despidieron despido despierta despierto destacar detalle detectar detener detonante detras deuda devolver
-devuelve di dia diagnostico dialogo diario dibujar dibujo dice dicen dicho diciendo diente dieron dieta
-diferente dificil diga digo dije dijeron dijo dinero dio dios direccion directo director dirigir disculpar
-discurso discutir disenar disfrutar disminuir disparar disponible dispuesto distancia distinto distraer
-divertir divorciar divorcio doble doctor documento doler dolor dolores domicilio dormir dormitorio dosis doy
-droga ducha duchar duda dudar duele duelen duelo dueno duerme duermo dulce durar durmiendo durmio duro dx
-echar economico edad edificio educar efecto eficaz eh ejemplo ejercicio elaborar elegir elevar elige eliminar
-embarazada embarazo emergencia emocional empatia empeorar empezar empieza empleado empleo empresa empujar
-enamorar encantar encargado encargar encender encerrar encima encontrar encuadre encuentra encuentro energia
-enfadar enfado enfermar enfermero enfermo enfocar enfrentar enganar engordar enojar enojo ensayar ensayo
-ensenar entender enterar entero entiende entierro entorno entrada entrar entregar entrenador entrenar
-entrevista enviar envidia episodio epoca equilibrio equipo equivocar error escala escalera escapar escaso
-escena escolar esconder escondido escribir escrito escuchar escuela esfuerzo espacio espalda especial espejo
-espera esperanza esperar esposo esquema estable establecer estado estancia estilo estimulo estomago estrategia
-estrella estres estresar estructura estudiante estudiar estudio etapa eutimico evaluar evento evidencia evitar
-evolucion examen exceso exigente exigir existir exito expareja expectativa expediente experiencia explicar
-explorar explotar exponer expresar expulsar externo extranar extrano fabrica facil facilitar factor factura
-facultad fallar fallecer fallo falso falta faltar familia familiar farmacia farmaco fase fatal fatiga favor fe
-fecha feliz feo festivo ficha fiebre fiesta figura fijar fijo fin final finalizar finde firma firmar fisico
-flojo flor flores foco fondo forma formar formulario fortaleza forzar foto fracasar fracaso frase frecuente
-frenar frente frio frontera frustrar fuego fuente fuentes fuera fuerte fuerza fumar funcionar funeral futbol
-futuro gana ganar garganta gastar gasto gato general generar gente gerente gestionar gesto gimnasio gloria
-golpe golpear gordo grabar gracia grado gradual gran grande grave gripe gris gritar grito grupo guardado
-guardar guarderia guardia guerra guia guiar gustar gusto habilidad habitacion habito habitual hablar hacer
-haga hago hambre hara hare harto hecho herencia herida herir hermano herramienta hice hicieron hicimos hierro
-higiene hijo hilo historia hizo hogar hoja hombre hombro hora horario horizonte horrible hospital hotel hueso
-huir humillar humor hundir huye iba ida idea identificar idioma iglesia ignorar igual ilusion imagen imaginar
-impacto impedir implicar importante importar imposible impulsivo impulso incapaz incluir incluso incomodo
-incumplir indicar individual infancia infantil infarto infiel informar informe ingesta ingresar ingreso
-inicial iniciar inicio injusto inmediato inquieto inseguro insistir insomnio instituto insultar insulto
-intenso intentar intento interes interesar interior interno interpretar interrumpir intimo introducir
-intrusivo inutil inventario invierno invitar ir ira irritable irritar isla izq izquierdo jamas jardin jefe
-jerarquia jornada joven jubilar juega juegan juego juez jugar juguete juicio junta juntar junto jurado
-justificar justo juzgado juzgar laboral lado lagrima largo lastima lavar leal leche lectura leer legal lejos
-lengua lenguaje lento leo letra levantar leve ley leyo libre libro licencia ligero limitar limite limpiar
-limpieza limpio linda lindo linea lio lista listo llamada llamar llamas llamo llanto llave llegada llegar
-llenar lleno llevar llorar lloroso llueve lluvia local loco lograr logro luces luchar lugar luna luz madera
-madre madrugada maduro maestro mal malestar malo maltrato mama manana mandar mando manejar manejo manera
-manifestar mano manta mantener mantiene mantuvo mapa maquina mar marca marcar marcha marchar marco marcos
-mareo marido marina marino mascota mata matar materia material materno matrimonio maximo mayor mediano
-medicamento medicar medico medida medio mediodia medir meditar mejor mejorar mejoria memoria mencionar menor
-mensaje mensual mental mente mentir mentira menudo mercado merecer merienda mes mesa meta metafora meter
-metodo metro miedo miembro miente milagro milagros miles mina minas minimizar minimo minuto mirada mirar mitad
-mixto moda modelo moderado modificar modo molestar molesto momento mono montana montar monte montes mora
-morder moreno morir mostrar motivar motivo moto mover movil mudanza mudar mudo muere muerte muerto muestra
-mueve mujer multa mundo muneca murio muro musica nacer nacimiento nadar nariz narrar natural nausea necesario
-necesitar negar negativo negociar negocio negro nervio nervioso neutro niega nieto nieve nieves nino nivel
-noche nocturno nombrar nombre norma normal normalizar norte nota notar noticia novedad novio nube nudo nuera
-nuevo numero obedecer objetivo objeto obligar obra observar obsesivo obtener ocio ocultar ocupar ocurrir odiar
-odio oferta oficina ofrecer oido oir ojo ola oler olor olvidar olvido onda operar opinar oportunidad oposicion
-orden ordenador ordenar organizar orgullo orgulloso orientar origen oscuro otono oye pac paciencia paciente
-pactar pacto padecer padre pagar pagina pago pais palabra palma pan panico pantalla papa papel paquete parada
-paralizar parar parcial parecer pared paredes pareja paro parque parte participar partida partido partir parto
-pasado pasar pasear paseo pasillo pasivo paso pastilla paterno patio patron pausa pauta pautar paz pecho pedir
-pegar pelea pelear pelicula peligro pelo pena pendiente pensar pension peor pequeno percibir perder perdida
-perdon perdonar perfecto perfil periodo permanecer permiso permitir perro persistir persona personal
-pertenecer pesadilla pesar peso pico pide piden pidio pie piedra piel piensa pienso pierde pierna pieza pilar
-pintar piscina piso placer plan planear planificar plano planta plantear plata plato playa plaza plazo pleno
-pobre poder podra podria policia poner pongo porro portal portar posible positivo posponer posterior postura
-practica practicar precio preciso preferir prefiere pregunta preguntar premio preocupar preparar presencia
-presencial presentar presente presion presionar prestamo prestar prevenir previo primaria primavera primo
-principal principio prisa privado probable probar problema procesar proceso producir profe profesional
-profesor profundo programa programar progresivo progreso prohibir prometer pronto propio proponer propongo
-propuesta propuse propuso protector proteger protocolo provocar proximo proyecto prueba psicoeducacion
-psicologo psiquiatra pte publico pudo pueblo pueda puede pueden puedo puente puerta puerto pues puesto pulso
-punto puntual puntuar purga puse puso quedar queja quejar quemar querer quiere quieren quiero quieto quincenal
-quiso quitar rabia rabieta raiz rama rapido raro rasgo rato razon reaccionar real realizar rebajar recado
-recaer recaida receta recetar rechazar rechazo recibir recibo reciente reclamar recoger recomendar reconocer
-recordar recreo recuerda recuerdo recuperar recurrente recurso red redactar reducir reestructurar referir
-refiere refirio reflejar reflexionar reforzar refuerzo regalar regalo registrar registro regla regresar
-regular reina reir relacionar relajar relatar relato reloj remedios remitir rendir renunciar repasar repaso
-repente repetir repite reportar reposo reprochar resaca reserva residencia resistir resolver respecto respetar
-respeto respirar responder responsable respuesta restaurante resto resultado resultar resumen retirar retiro
-reto retomar retrasar retraso reunir revisar rey reyes rezar rico rie riesgo rigido rio rios risa ritmo ritual
-robar robo roca rodilla rojas rojo rol romper ronda ropa rosa rosas rota roto rubia rubio ruido rumiar ruptura
-rutina sabe saber sacar sala salario salas saldra sale salgo salida salir salon saltar salto salud saludar
-salvar sangre sano santo santos satisfecho se sean seco secreto secundaria sed seguir seguro sem semana
-semanal semestre senal senalar sencillo senor sensible sentar sentido sentir sepa separar serie serio servicio
-servir sesion severo sexo sexual siente sienten siento sierra siesta siga significar sigue siguen siguiente
-siguio silencio silla simple sincero sindrome sintiendo sintio sintoma sistema sitio situar sobrecarga sobrino
-social socio socorro sofa sol soledad soler solicitar solo soltar soltero solucionar somatico sombra sonar
-sonido sonreir sonrisa soportar sorprender sospecha sospechar sostener suave subida subir suceder sucio sudar
-sudor suegro sueldo suele suelo suelta suena sueno suerte suficiente sufrir sugerir sugiere sugiero suicida
-suicidio suma sumar superar superior supermercado supervisar supo suponer sur surgir suspender suspenso
-sustancia susto susurrar tabaco tabla taller tampoco tapar taquicardia tardar tarde tarea tarjeta taza teatro
-techo tecnica tele telefono tema temblar temblor temer temor temporada temprano tendencia tender tendra tener
-tenga tengo tenso terapeuta terapia terminar terror tesis test testigo texto tiempo tienda tienen tierra
-timido tio tipico tipo tirado tirar titulo tocar tolerar toma tomar tome tono tonto toro torre torres total
-toxico trabajador trabajar trabajo trae traer traera trafico tragar traicionar traiga trajo tramite tranquilo
-transporte trasladar traslado trastorno tratar trato trauma tren triste tristeza tto turno tutor tutoria tuve
-tuvo ud uds ultimo unico unir urgencia urgente usar uso util utilizar va vaca vacio vale valer validar
-valiente valle valor valorar vamos van vaso vaya ve vea veces vecino vela vencer vender vendra venga venir
-venta ventana veo ver verano verbal verbalizar verdad verde verguenza vestir vez vi via viajar viaje victima
-victoria vida video videojuego videollamada viejo viene vienen viento vigilar villa vimos vinculo vinieron
-vino vio violencia violento virtual vision visita visitar vista visto vital viudo vivienda vivir vivo volar
-voluntad volver vomitar vomito voy voz vuelo vuelta vuelto vuelve vuelven vulnerable yendo yerno zapato zona
+abafar abaixar abalar abanar abandonar abandono abarcar abastecer abater abdicar abdomen abencoar abierto
+abnegado abogado abolir abonar abordar aborigen aborrecer abortar aborto abracar abrandar abranger abrazar
+abrazo abreviar abrigar abrigo abrir abrumador absoluta absoluto absolver absorber absorver abstinencia
+absurdo abuelo abundante abundantes aburrido aburrir abusar abuso acabar academia acalmar acampanado acampar
+acariciar acarrear acarretar acasalar acatar acceder acceso accidente accionar aceder aceitar aceite acelerar
+acenar acender acentuar aceptar acepto acera acerca acercar acerrimo acertar acessar aciago acidez acionar
+aclarar acogedor acoger acolher acometer acomodar acompanar acompanhar aconsejar aconselhar acontecer acoplar
+acorazonado acordar acortar acosar acoso acostar acostarse acostumbrar acrecentar acreditar acrescentar
+actitud activa activar activo acto actual actuales actualizar actuar acudir acuerda acuerdo acuesta acuminado
+acumular acunar acusar adaptar adecuado adecuar adelantar adelante adelanto adelgazar ademas adequar aderir
+adherencia adherir adiantar adicional adicionales adicionar adicto adintelado adivinar adivinhar adjetivo
+adjudicar adjuntar adjunto administrar administrativa administrativas administrativo admirar admitir adocar
+adoecer adolescente adoptar adorar adormecer adornar adorno adotar adquirir aduana aducir adulto adverso
+advertir advogar aerobio aeropuerto afastar afectar afectivo afecto afeitar aferir afetar afgano afianzar
+aficionado afilar afiliarse afinar afirmar afixar afligir aflojar afluir afogar afortunado afrontar afrouxar
+afugentar afundar agarrar agenda agendar agilizar agitado agitar agobiar agobio agonia agorar agosto agotar
+agradable agradar agradecer agradecido agrandar agravar agredir agregar agresivo agricola agricolas agronomo
+agrupar agua aguantar aguardar agudo agudos aguentar aguja agujero ahogar ahogo ahondar ahorcar ahorrar ahorro
+aire aislar ajedrezado ajeitar ajoelhar ajudar ajustar ajuste alabar alargar alarma alarmar alastrar alavancar
+albanes albergar albino alcalino alcancar alcanzar alcohol aldeano alegar alegrar alegre alegria aleijar
+alejandrino alejar alejarse alemana alemanas alemanes alentador alentar alergia alerta alertar alfombra
+alfonsino algebraica algemar algido algonquino alguien aliado alienar aligerar alimentar alimento alinear
+alinhar alisar alistar aliviar alivio allanar alma almacen almacenar almirante almocar almohada almorzar
+almuerza almuerzo alocado alocar aloctono alojar alongar alpino alquilar alquiler alta alterar alternar
+alternativa alterno alto alucinar alucinogeno aludir alugar alumno alvejar alvorecer ama amable amaciar amado
+amadurecer amaldicoar amamentar amanecer amante amar amargo amargura amarilla amarillento amarillo amarrar
+amasar amassar ambidiestro ambiental ambiente ambiguo ambivalente ambulancia ameacar amedrontar amenaza
+amenazar amenizar americano amerindio amigo aminorar amistad amolecer amor amordacar amorfo amortecer
+amortiguar amortizar amplia ampliar amplificar amplio amputar anadir anaerobio analfabeto analisar analisis
+analizar analogo anaranjado anarquista anciano ancorar andaluz andar andino andorrano anemia anestesiar anexar
+anfibio anfitrion angariar angevino anglosajon angosto angustia anhelar anhidro anillo animado animal animales
+animar animo aniquilar anisotropo aniversario ano anoche anomalo anonimo anotar ansiar ansiedad ansioso
+antecesor antecipar antepasado anterior anteriores antever antiaereo anticipar anticuado antigua antiguas
+antiguo antiguos antisubmarino antojo anuales anular anunciar apaciguar apagar apaisado apalpar apanhar aparar
+aparato aparecer aparente apartamento apartar apatia apaziguar apego apelar apellido apenas aperfeicoar
+apertar apetecer apetito apilar apimentar apitar aplacar aplastar aplaudir aplazar aplicar apocrifo apocrifos
+apodo apodrecer apoiar apontar aportar aposentar apostar apoyar apoyo apreciar apreender aprender apresentar
+apressar apresurar apretar aprieta aprimorar aprisionar aprobar aprofundar aprontar aprovar aprovechar
+aproveitar aprox aproximar apuesta apuesto apunhalar apuntalar apuntar apurar apuro aquecer aquellos arabes
+arabigo aragones arameo arana araucano arbitrar arbol arboreo arcano archivar area arejar arena arenisco
+argelino argentino argivo arguir argumentar arma armario armas armazenar armenio armonizar arqueologicos
+arquivar arrancar arranhar arranjar arranque arrasar arrastar arrastrar arrebatar arrebato arrebentar
+arrecadar arredondar arrefecer arregacar arreglar arrematar arremessar arrendar arrepentido arrepentir
+arrestar arriba arriesgado arriesgar arriscar arrocero arrojar arrombar arrotar arroz arruinar arrumar arsenal
+arte artesano articular artificial artificiales artistica artistico arvorar asado asaltar ascender ascensor
+asco asear asegurar asentar aseo asertivo asesinar asesino asesor asesorar asfixiar asiduo asignar asignatura
+asilo asilvestrado asimilar asincrono asirio asistir asma asociar aspecto aspero aspirar assaltar assassinar
+assediar assegurar assentar assimilar assinalar assinar assistir assoar assobiar associar assombrar assumir
+assustar astuto asumir asunto asustar atacar atajar ataque atasco atender atentado atento atenuar
+aterciopelado aterrador aterrar aterrissar aterrizar aterrorizar atestar atestiguar aticar atiende atingir
+atirar ativar atlantico atordoar atormentar atracar atracon atractivo atraer atrair atrapalhar atrapar atras
+atrasar atravesar atravessar atrever atrevido atribuir atropelar atualizar aturar audiencia audio auditar aula
+aumentar aumento ausencia ausente austrohungaro autenticar auto autobus autocritica autoctono autocuidado
+autoestima autoexigencia autogestionado autografar autografo autolesion automatizar automotor autonoma
+autonomo autopropulsado autorizar autorregistro auxiliar avaliar avancar avance avanzado avanzar aventura
+aventurar aventurero avergonzar averiguar avion avisar aviso avistar avivar ayuda ayudante ayudar ayuno azucar
+azucarero azul azules babilonio bache baguncar bailar bailarin baile baixar baja bajar bajo bajon balancar
+balance balancear balbuciar balcon baldio banar bancar banco banda banhar bano bar baralhar barato barbaro
+barbear barbudo barcelones barco baritono barrer barrera barriga barrio barroco barrocos base basear basica
+basicas basico basicos bastante bastar bastardo basura batalhar batalla batear bateria batizar batman bautizar
+bautizo bavaro bebe beber bebida beca beijar beliscar bella bello bendecir benedictino benefactor beneficiar
+beneficio benevolo benigno beocio berberisco bereber berlines berrar berrinche beso biblioteca bicho bicicleta
+bielorruso bienestar bienvenido bifido bilbaino billete binaria bipedo birmano bisbilhotar bizarro blanca
+blancas blanco blancos blancuzco blando blanquear blanquecino blasfemar blefar bloquear bloqueo boca bocado
+bocejar bochorno boda bogotano bohemio boicotar bolsa bolsillo bombardear bombear bonito booleano bordar borde
+borgonon borrachera borracho borrar borrifar bosnio bosque bostezo bote botella botellon bovino branquear
+bravo brazo breve brigar brilhar brillante brillar brincar brindar britanica britanicas britanico britanicos
+britano broma bronca bronzear brotar brote brusco bruscos bucear buenas bueno buenos bulgaro bulto burbuja
+burgues burla burlar burlon buscar busqueda buzinar caballo cabello cabeza cabo cabra cadastrar cadaver cadena
+caducar caducifolio caduco cae caer cafe caida caigo caja cajon calambre calcar calcareo calcular calentar
+calibrar calido caliente calificar callar calle calma calmar calor caloria calzada cama camas cambiar cambio
+camboyano caminar caminata caminhar camino camion camisa campamento campeon campero campesino campo campos
+camuflar cana canales canalizar cananeo cancelar cancer cancerigeno canciller cancion canino canjear cansado
+cansancio cansar cantabro cantante cantar cantarolar cantones cantor capaces capacitar capaz capital capitales
+capitalino capitalizar capitular capricho caprino captar capturar capuchino cara caracter caracteristico
+caracterizar carcel carcinogeno cardenal cardenales carecer carga cargar cargo caricia carimbar carino
+carnaval carne carnivoro caro carolingio carpeta carregar carrera carretera carro carronero carta cartagines
+cartera cartujo casa casar casarse casas casero caso castellana castellano castigar castigo castrar catalan
+catalogar catarro catedral catedratico categorizar catolica caudal causa causar cauterizar cavalgar cayo
+cedula cefalea ceifar celebrar celebre celos celoso celtibero celular cementerio cena cenar censor censurar
+central centrales centralizar centrar centrifugo centripeto centro centroeuropeo cepillar cerca cercana
+cercanas cercano cercanos cercar cereales cerebral cerebro cerrado cerradura cerrar certificado certificar
+cerveza cessar chamar chamba chantagear chantaje charla charlar charro charter chasquear chat chatear checar
+checheno checoslovaco chefiar chegar cheirar chicas chico chicos chicotear chiflado chilena chileno chillon
+chisme chismear chiste chocar chocolate choque choramingar chorar chover chumbar chupar churro chutar cicatriz
+cicatrizar ciclo ciclopeo cielo cientifica cientifico cierra cierre cierta ciertas cierto ciertos cifrar
+cigarro ciliado cimarron cimentar cine cintura circular circulo circunvecino cirugia cita citar ciudad
+ciudadano civiles civilizar clamar clandestino clara clarear clarificar claro clase clasica clasico clasificar
+classificar clausurar clave clicar cliente clima clinica clorado coagir coagular cobarde cobrar cobrir cobro
+cocaina coche cocina cocinar codificar coexistir coger cognitivo coherente coincidir cojin cola colaborar
+colapsar colchon cole coleccionar colecionar colectivo colector colega colegio coletar colgar colher colico
+colidir coligir colmar colocar colombiano colombino colonial colonizar color colorear colorido colorir columna
+comandante comandar comando comarcano combater combatir combinar combustible comecar comedor comemorar
+comentar comentario comenzar comer comercial comerciales comercializar comerciante comerciar cometer comida
+comienza comienzo comisaria comodo compaginar companero compania comparar comparecer compartilhar compartir
+compensar competir compilar complacer compleja complejo complementar completa completar completo complicado
+complicar componer compor comportar compostelano compra comprar compreender comprender comprimir comprobar
+comprometer compromiso comprovar computar comun comunes comungar comunicar comunion comunista comutar concavo
+conceber concebir conceder concejales concentrar concertar concienciar concienzudo conciliar concluir
+concordar concorrer concretar concretizar concreto concurrir condena condenar condizer conduce conducir
+conducta conductor conductual conduzir conectar conexo confeccionar conferir confesar confessar confianza
+confiar confiesa configurar confinar confirmar confiscar conflicto conformar conforme confortar confraternizar
+confrontar confundir confuso congelar congratular congregar conhecer conjugar conjunto conjurar conllevar
+conmemorar conmovedor conmover conocer conocido conquistar consabido consagrar consanguineo consciente
+consecuencia conseguir consejo consentir consertar conservador conservar considerable considerar consigna
+consignar consigue consistente consistir consolar consolidar conspicuo conspirar constante constantes constar
+constatar constitucional constituir constranger constrictor construir consuelo consulta consultar consultor
+consultorio consumar consumir consumo contabilizar contable contactar contacto contaminar contar contatar
+contemplar contener contenido contento conter contestar contexto contiguo continental continua continuar
+continuo conto contorcer contornar contraatacar contrabalancar contrabandear contradecir contradizer contraer
+contrair contrariar contrarrestar contrastar contratar contrato contribuir contribuyente control controlar
+convencer convenir convergir conversar converso converter convertir convexo convidar conviver convivir
+convocar convulso cooperar coordenadas coordenado coordenar coordinar copa copia copiar coqueto coraje
+coralino corazon cordado cordillerano coreano corintio corneo cornudo coro coroar corona corporal corporeo
+corpulento correcta correcto corrector corregir correlacionar correo correr corresponder correspondiente
+correspondientes corrigir corroborar corroer corromper cortar cortas corte cortejar cortes cortesano corto
+cortos corunes cosa cosaco cosechar costa costado costar costera costumbre costurar cotejar coxear cozinhar
+craneano crater crear crecer creciente cree creencia creer cremar crescer crestado creyo crianza criar crimen
+criollo criptografar crisis cristales cristalino cristiana cristianos cristino criterio critica criticar
+criticas critico croata cronicas cronico cronometrar crucificar cruento cruz cruzar cuaderno cuadro cuando
+cuantica cuantificar cuarta cuarto cubano cubrir cuchillo cuelga cuello cuenta cuento cuerda cuerdo cuerpo
+cuesta cuestionar cuestionario cuidado cuidador cuidar culminar culpa culpable culpar cultivar cultivo
+cultural culturales cumpleanos cumplimentar cumplir cumprimentar cumprir cunado cuota cura cursar curso curtir
+curvar curvilineo cuspir custar custear custodia custodiar custodio da daba dan danar dancar dando danificar
+danino dano dar datilografar dato dcha deambular debater debatir deber deberes debil debilitar decada decadas
+decano decapitar decepcionar decia decidir decidirse deciduo decifrar decir declarar declinar decodificar
+decolar decompor decorar decorrer decrescer decretar dedicar dedo deducir deduzir defecar defender defensa
+defensor deficit defiende definhar definir definitiva deformar defraudar degradar degustar deitar deixar dejar
+delante delatar delegar deletar delgada delgadas delgado deliberar delicada delicadas delicado delimitar
+delinear demanda demandar demasiado demitir democratizar demoler demolir demonstrar demorar demostrar
+demuestra denegar denegrir denominar denticulado dentista dentro denuncia denunciar deparar departamento
+depender depilar deportar deporte deportivas deportivo depositar deposito depredador depresivo deprimir
+depurar derecha derecho derivar derogar derramar derreter derretir derribar derrocar derrota derrotar derrubar
+desabafar desabar desabotoar desabrochar desacelerar desacreditar desactivar desafiar desafortunado desagradar
+desagradecer desahogar desahucio desalentar desalojar desamarrar desanimar desanuviar desaparecer
+desapercibido desapertar desapontar desaprovechar desarmar desarrollar desarrollo desastre desatar desativar
+desayunar desayuno desbaratar desbloquear desbordar descalzo descansar descanso descarga descargar descarregar
+descartar descascar descender descentralizar descer descifrar descobrir descolar descomponer desconectar
+desconfiar descongelar desconocer desconocido desconsiderar descontar descontento descontrair descontrol
+descrever describir descubrir descuidado descuidar descuido desculpar desdichado desdobrar desear desechar
+desejar desembaracar desembarcar desembocar desembolsar desembrulhar desempacotar desempenar desempenhar
+desempleado desencadear desencadenar desencorajar desenhar desenmascarar desenrolar desenterrar desentranar
+desenvolver deseo desertar desesperanza desesperar desestabilizar desestimar desfazer desfilar desfrutar
+desgana desgaste deshacer deshonesto desierto designar desiludir desimpedir desinstalar desintegrar desistir
+desligar deslizar deslocar deslumbrar desmaiar desmantelar desmarcar desmascarar desmayo desmembrar desmentir
+desmontar desmoronar desnudar desnudo desobedecer desocupar desonrar desorden desordenado desovar despachar
+despacho despedir despegar despejar despender desperdicar desperdiciar despertar despiadado despide
+despidieron despido despierta despierto despir despistar desplazar despreciar desprecio desprevenido desprezar
+desprovisto desrespeitar destacar destilar destinar destino destituir destrancar destravar destrozar
+destructor destruir desvalido desvalorizar desvelar desvendar desviar detalhar detallar detalle detectar
+detener deteriorar determinar detestar detonante detonar detras deuda devastar devolver devorar devoto
+devuelve di dia diabetes diafano diagnosticar diagnostico dialogar dialogo diario diarrea dibujante dibujar
+dibujo dice dicen dicho diciendo dictar diente dieron diestro dieta difamar diferenciar diferente diferentes
+diferir dificil dificiles dificultar difundir difunto difuso difusor diga digerir digital digitalizar digitar
+digo dije dijeron dijo dilucidar diluir dimensionar diminuir diminuto dimitir dinamizar dinero dio diocesano
+dios diplomado diputado direccion directa directo director dirigir dirimir discapacitado discar discernir
+disciplinar discordar discreto discriminar disculpar discursar discurso discutir disenar disfarcar disfrazar
+disfrutar disgustar disgusto disimular disipar disjunto disminuir disolver disparar dispensar dispersar
+disperso disponer disponible disponibles dispor dispositivo dispuest dispuesto disputa disputar dissecar
+disseminar dissimular dissipar dissociar dissolver dissuadir distancia distinguir distinta distintas distinto
+distintos distorcer distorsionar distraer distrair distribuir disuadir diurno divergir diversas diversificar
+diverso diversos divertido divertir dividir divino divorciar divorcio divulgar dizimar doblar doble dobrar
+doctor documental documentar documento doler dolor dolores dolorido domesticar domicilio dominante dominar
+donante dormido dormir dormitorio dosis doy drama drenar droga drogar ducha duchar duda dudar duele duelen
+duelo dueno duerme duermo dulce dulzon duplicar durar durmiendo durmio duro duvidar dx echar eclosionar
+economia economica economicas economico economicos economizar edad edificar edificio editar editor editorial
+educar efectiva efecto efectuar efetuar eficaz efimero egipcio egoista eh ejecutar ejecutivo ejemplo ejercer
+ejercicio ejercitar ejetar elaborar elector electoral electrica electrico electrofilo electronica electronico
+electronicos eleger elegir elevado elevar elige eliminar elogiar elucidar eludir emagrecer embajada embalar
+embalsamar embaracar embarazada embarazado embarazo embarcar embebedar embeber embelezar embellecer
+emborrachar embrulhar emendar emergencia emerger emergir emigrar emisor emitir emocional empacotar empaquetar
+emparejar empatar empatia empenhar empeorar empezar empieza empilhar empleado emplear empleo empreender
+empregar emprender empresa emprestar empujar empujon empunhar empurrar emular enamorar encabezado encabezar
+encaixar encajar encaminar encaminhar encantador encantar encarar encargado encargar encarnar encarregar
+encauzar encenar encender encerar encerrar encetar encher enchufe encierro encima encobrir encolher encomendar
+encomiar encontrar encorajar encostar encriptar encuadre encubrir encuentra encuentro encurralar encurtar
+enderecar enderezar endireitar endocrino endogeno endossar endurecer enemigo energia enfadar enfado enfatizar
+enfeitar enfermar enfermero enfermo enferrujar enfiar enflaquecer enfocar enforcar enfraquecer enfrentar
+enfriar enfurecer engajar enganar enganchar engano engarrafar engasgar engatar engendrar englobar engolir
+engordar engranar engravidar engraxar engrosar enjuiciar enlazar enlouquecer enmarcar enmascarar enmendar
+enojado enojar enojo enorme enormes enquadrar enraizar enredo enrevesado enriquecer enrolar ensaiar ensalada
+ensamblar ensayar ensayo ensenar ensinar ensuciar entablar entabular entender enterar entero enterrar entiende
+entierro entoar entornar entorno entorpecer entrada entradas entranar entrar entravar entrega entregar
+entrenador entrenar entretener entreter entrevista entrevistar entusiasmar entusiasta enumerar enunciar
+envejecer envelhecer envenenar envergonhar enviar envidar envidia envolver enxaguar enxergar enxugar epicureo
+episodio epoca eponimo equilibrado equilibrar equilibrio equino equipar equiparar equipo equivalente equivocar
+equivoco erguer erigir erradicar erroneo error erudito esbarrar esbelto esbocar esbozar escala escalar
+escalera escandalo escandinavo escapar escasa escaso escasos escavar escena esclarecer esclavo esclerofilo
+escoces escoger escolar escolher escoltar esconder escondido escorregar escorrer escovar escravizar escrever
+escribir escrito escritorio escuchar escuela escueto esculpir escurecer escutar esencial esfaquear esfolar
+esfregar esfriar esfuerzo esgotar eslavo eslovaco esloveno esmagar esmurrar espacial espaciales espacio espada
+espadas espalda espalhar espancar espanol espanola espanolas espanoles espantar esparcir espartano especial
+especiales especifica especificar especifico especificos especular espejo espelhar espera esperanza esperar
+espeso espetar espiar espionar espiritual espirrar esplendido esposa esposo espreitar espremer espurio
+esquecer esquema esquentar esquiar esquina esquivar esquivo estabelecer estabilizar estable establecer
+estacionar estadistica estadisticas estado estadounidense estadounidenses estafa estafar estalar estallar
+estancar estancia estanco estandar estante estanteria estatal estatales estelar estender esterilizar estetica
+esticar estilo estimar estimular estimulo estipular estirar estocar estomago estonio estornudar estourar
+estragar estrangular estranhar estrategia estrear estrecha estrechar estrecho estreitar estrelar estrella
+estremecer estrenar estrenimiento estres estresar estropear estructura estructurar estruturar estudar
+estudiante estudiar estudio estudioso estupendo estupido estuprar esvaziar etapa etereo eterno etiqueta
+etiquetar etrusco europea europeas europeo europeos eutimico evacuar evadir evaluar evaporar evento evidencia
+evidenciar evidente evitar evocar evolucion evolucionar evoluir exacerbar exacta exagerar exaltar examen
+examinar excavar exceder excelente excelso exceso excitar excluir excretor excusa executar exemplificar exento
+exercer exercitar exhausto exhibir exhortar exhumar exibir exigente exigir exiguo eximir existente existentes
+existir exito exogeno exonerar exorcizar exortar expandir expareja expectativa expediente expedir expelir
+experiencia experienciar experimental experimentar experto expiar expirar explicar explodir explorar explotar
+exponer exportar expresar expreso expressar exprimir expulsar extender extendido extensa extenso exterior
+exteriores exterminar externa externo externos extinguir extinto extirpar extorquir extractor extraditar
+extraer extrair extranar extranjera extranjeras extranjeros extrano extrapolar extraterrestre extrema extremo
+extrinseco extrovertido exumar fabrica fabricante fabricar fabricas fachada facil facilitar factor factura
+facturar facultad facultar falecer falhar fallar fallecer fallo falsear falsificar falso falta faltar familia
+familiar familiarizar famosa famosas famoso famosos fantasia fantasiar fantasma farejar faringeo farmaceutico
+farmacia farmaco fasciculado fascinar fase fatal fatiga faturar favor favorable favorecer fe fecha fechar
+fecundo federal felicitar felino feliz femenina femenino feo feria fermentar ferrar ferreo fertil fertilizar
+ferver festejar festival festivales festivo fetido fibrados ficha ficticias ficticios fidedigno fiebre fieles
+fiesta figura figurar fijar fijo fila filial filipino filmar filosofo filtrar fin final finales finalizar
+financiar financiero financieros finde fingir firma firmar fiscalizar fisica fisicas fisico flamenco flamigero
+flecha flertar flexionar flexivo flojo flor florecer flores florescer florido florir fluctuar flujo flutuar
+fobia focalizar foco fofocar folclorica folhear folleto fomentar fondo forcar forjar forma formal formalizar
+formar formatar formular formulario fornecer fornicar fornido fortalecer fortaleza fortificar forzar foto
+fotografar fracasar fracaso fracassar francesa francesas franceses franciscano frase fraterno fraudulento
+frecuente frecuentes fregar frenar frente frequentar frio frisar frison fritar frivolo frontera frotar
+frugivoro frustrar fruta fuego fuente fuentes fuera fuerte fuertes fuerza fumar funcional funcionar
+fundamental fundamentales fundamentar fundar fundir funeral funesto furia furtar fusionar futbol futura futuro
+fuzilar gaditano gaguejar gallego galorromano gana ganar ganhar garaje garantir garantizar garganta gascon
+gastar gasto gastritis gatear gato gaucho gelido gemelo general generales generalizar generar genetica gente
+genuino geografica gerenciar gerente germano germinar gestionar gesto gestor gigante gimnasia gimnasio gitano
+glabro glauco global gloria glorificar gluteo gobernante gobernar gobierno golosina golpe golpear gordo gorra
+gostar gotear governar grabar gracia grado gradual graduar gramatica grampear gran granadino grande grandes
+granizar grasiento gravar grave graves grecolatino grecorromano grelhar griega grieta grifo gripe gris gritar
+grito grosero grueso grunir grupo guagua guante guardado guardar guarderia guardia guardian guatemalteco
+guerra guerrear guerrillera guia guiar guinchar guion guipuzcoano gustar gusto habana habilidad habilitar
+habitacion habitar habitat habito habitual habituales habituar hablar hacer haga hago hallar halofilo halogeno
+hambre hambriento hara hare harmonizar harto hebreo hechicero hecho helado heleno herbivoro herdar heredar
+herencia herida herir hermana hermano herramienta hervir hesitar heterodoxo heterogeneo hibernar hibrido hice
+hicieron hicimos hidratar hidrofilo hierro higado higiene hijo hilo himmler hipnotizar hipoteca hipotecar
+hirsuto hispano hispanorromano historia historica historicas historico historicos hizo hocicudo hogar hoja
+hombre hombro homenagear homofono homogeneo homologo homonimo honesto honrar hora horario horizontal horizonte
+hormigueo hormona horrendo horrible hospedar hospital hospitales hotel huelga huerfano hueso huevo hugonote
+huida huir humana humanas humanizar humano humanos humedo humilhar humillar humor hundir hungaro huracanado
+husmear huye iba ida idea ideales identificar idioma idolatrar idoneo iglesia ignorar igual igualar iguales
+ilegitimo ilimitada ilimitado ilirio iludir iluminar ilusion ilustrar ilustre ilustres imagen imaginar imigrar
+imitar impactar impacto impartir impedir imperial implantar implementar implicar implodir implorar imponer
+importante importantes importar importunar imposible impresionar impresor impressionar imprevisto imprimir
+impropio improvisar impugnar impulsar impulsionar impulsivo impulso impulsor impuro imputar inacabada
+inacabado inadecuada inadecuado inadvertido inalar inalterado inanimado inapropiado inaugurar incapacitar
+incapaz incendiar incendio incentivar incentivo inchar incidir incierto incinerar incitar inclinar incluir
+incluso incoar incoloro incomodar incomodo incompleto incomprendido inconcluso inconexo incontrolado
+incorporar incorporeo incorrer incrementar incriminar incruento incubar inculcar inculto incumplir incutir
+indagar indebido indefenso indeferir indefinido indemnizar independiente independientemente independientes
+indeseado indeterminado indexar indicar indiciar indiferenciado indigena indigenas indigno indiscreto
+indiscriminado indiscutido indistinto individual individuales individualizar indoeuropeo indoloro indonesio
+inducir industrial industriales induzir inequivoco inesperada inesperado inexperto inexplorado infame infancia
+infante infantil infarto infectar infeliz inferior inferiores inferir infiel infierno infiltrar infimo
+inflamar inflar infligir influenciar influir informar informatica informe infrarrojo infringir infundado
+infundir ingeniero ingenuo ingerir ingesta ingles inglesa ingleses ingrato ingresar ingreso ingressar
+inhabitado inhumano inibir inicial inicializar iniciar iniciativa inicio ininterrumpido injetar injustificado
+injusto inmaculado inmaduro inmediato inmenso inmerso inmigrar inmundo inmunosupresor innato innovar inocuo
+inodoro inoportuno inovar inquieto inquilino inquirir insatisfecho insaturado inscrever inscribir insectivoro
+inseguro insensato inserir insertar inserto insinuar insistir insomnio insospechado inspeccionar inspecionar
+inspirar instalar instante instar instaurar instigar institucionalizar instituir instituto instruir insultar
+insulto integral integrar integro intelectual intelectuales intencionado intensa intensificar intenso intentar
+intento interactuar interagir intercambiar interceder interceptar interceptor interes interesante interesantes
+interesar interessar interferir interino interior interligar intermedio interna internacional internacionales
+internar internas interno internos interponer interpretar interrogar interromper interrumpir interurbano
+intervenir interventor intervir intimar intimidar intimo intrauterino intrepido intrinseco introducir
+introduzir intrusivo intruso inundar inusitada inusitado inutil invadir invalidar invalido invasor invejar
+inventar inventario invernadero inverso inversor inverter invertir investigar investir invierno invitado
+invitar invocar involucrar ir ira iracundo iranio irradiar irredento irrigar irritable irritar irrumpir
+isabelino isentar isla isolar isomorfo isotropo israeli italiana italiano italianos izq izquierda izquierdo
+jacobeo jacobino jamas jantar japones japonesa jaqueca jarabe jardin jardinar jaula jefe jejuar jerarquia
+jeringa jordano jornada jornadas jorrar joven jovenes jubilar judicial judios juega juegan juego juez jugada
+jugar juguete jugueton juicio julgar junta juntar junto juntos jurado justificar justo juvenil juzgado juzgar
+labio laboral laburo lacrimogeno lacteo lado ladrar ladron lagrima lamber lamentar lancar lanceoladas
+lanceolado lanchar lanudo lanzar lapiz largar largas largo largos lascivo lastima lastimar lateral laterales
+latido latino lavar lavrar leal leche lechero lecionar lector lectura leer legal legales legalizar legislar
+legitimar legitimo leiloar lejano lejos lembrar lengua lenguaje lento leo leonado lesion letargo letra letrado
+levantar levantarse levante leve levitar ley leyo libanes liberales liberalizar liberar libertar libertino
+librar libre libres libro licencia licenciar liderar lidiar ligero liguero limitar limite limitrofes limpar
+limpiar limpido limpieza limpio linda lindo linea lineal linguado linguistica lio liquidar liquido lista
+listar listo literaria literario litoral lituano livrar llamada llamar llamas llamo llanto llave llegada
+llegar llenar lleno llevar llorar lloron lloroso llover llueve lluvia lobulado local locales localizar loco
+locomotor locura logopeda lograr logro lombardo longevo louvar lubrificar luces luchar lucido lucrar lugar
+lujo luna lusitano luterano luto luxemburgues luz macabro macedonio machucar madera maderero madre madrugada
+madurar maduro maestro magnetico magoar mal malayo maldecir malestar maleta malevolo malgastar malhar maligno
+mallorquin malo maltes maltratar maltrato maltrecho malvada malvado malversar mama mamifero manana mancar
+mancha manchar manchego mandar mandarin mandibula mando manejar manejo manera mania manifestar manifiesto
+maniobrar manipular mano manobrar manta mantener manter mantiene mantuvo manual manuelino manufacturero
+manusear manzana mapa maquillaje maquillar maquina maquinaria mar maragato marca marcar marcha marchar marco
+marcos mareo margen marginalizar marido marihuana marina marino marinos maritimo marque martelar mascar
+mascara mascarar mascota masculino masiva massacrar massagear masticar mastigar mata matar matematica
+matematicas matematico materia material materiales materializar materno matricular matrimonio matutino
+mauritano maxima maximizar maximo mayor mayores mayoria mecanico mediano mediar medicamento medicar medico
+medida medieval medio mediodia medir meditar mejilla mejor mejorar mejores mejoria melhorar membrana memoria
+memorizar mencionar mendigar menester menor menores menoscabar menospreciar menosprezar mensaje mensual mental
+mente mentir mentira menudo mercado merecer merendar mergulhar meridional merienda merovingio mes mesa mesclar
+meta metafora metales meter metodo metro metropolitana metropolitano mexicana mexicano mezcla mezclar mezquino
+miedo miembro miente migrar milagro milagros milanes miles militar militares mina minas minera mineral
+minerales minima minimizar minimo ministrar minorar minuto mirada mirar misero mismas mismos misogino misturar
+mitad mitigar mixteco mixtilineo mixto mobilizar mochila moda modelar modelo moderado moderar moderna modernas
+modernizar moderno modernos modificar modo modular moldar moldavo moldear molestar molesto molhar momento
+moneda monitorar monitorizar mono monocromo monogamo monopolizar monotono montana montanes montar monte montes
+montevideano monton mora morado moraton morbido morder moreno moribundo morir morisco mormon morrer moruno
+mostrar motivar motivo moto mover moverse movil movilizar movimentar mudanza mudar mudo mueble muebles muela
+muere muerte muerto muestra mueve mujer mulato multa multar multiple multiples multiplicar multiplo mundano
+mundial mundo muneca municipal municipales murchar murio murmurar muro muscular musculo musica musical
+musicales musico musicologo musulman mutilar nacer nacimiento nacional nacionales nacionalizar nadar namorar
+napolitano nariz narrar nascer natural naturales nausea navegar naviero nazareno necesaria necesarias
+necesario necesarios necesitar necessitar nefasto negar negativa negativo negligenciar negociar negocio negro
+negros negruzco neogranadino neolitico neoyorquino nervio nervioso neumatico neutralizar neutro nevera niebla
+niega nieto nieve nieves nino nintendo nitido nitrogenado nivel nivelar nobles noche nocivo nocturno nomada
+nomadas nombrado nombrar nombre nomear nomina norcoreano norma normal normales normalizar normando noroeste
+norte noruego nostalgia nota notable notables notar noticia notificar novedad novio nube nuca nucleado nuclear
+nucleares nucleofilo nudo nuera nuevas nuevo nuevos numero numerosas numerosos nutrir obedecer objetar
+objetivo objeto oblicuo obligar oblongo obra obrero obrigar obsceno obscurecer obscuro observar obsesivo
+obsoleto obstaculizar obstar obstruir obtener obtuso obviar ocasionar occidental occidentales occitano
+ochavado ocio ocorrer ocultar oculto ocupar ocurrir odiar odio ofender oferecer oferta oficial oficiales
+oficina ofrecer ofuscar oido oir ojeras ojo ola oler olla olor olvidar olvidarse olvido omitir omnivoro onda
+operar operativo opinar oponente oponer oportunidad oportuno oposicion opositor opresor oprimir optimizar
+optimo opuesto opulento orbitales orden ordenado ordenador ordenar ordenhar organizar orgullo orgulloso
+oriental orientales orientar origen original originales originar orina oriundo orquestrar ortodoxo oscilar
+oscura oscurecer oscuro ostentar otimizar otomano otono otorgar oviparo ovoideo oye pac paciencia paciente
+pacificar pacifico pactar pacto padecer padre padronizar pagano pagar pagina pago pairar pais palabra
+palaciego palatino palestino paliar palido paliza palma palmero pampeano pan panal panico pantalla pantalon
+panuelo papa papel paquete parabenizar parada parafrasear paraguayo paralelo paralisar paralisis paralizar
+parar parcial pardusco parecer pared paredes pareja parejo parisino paro parpadear parque parte participar
+particular particulares partida partido partilhar partir partisano parto pasado pasajero pasar pasear paseo
+pasillo pasivo pasmar paso passar passear pastar pastilla patear patente patentear paterno patinar patio
+patogeno patrio patrocinar patron patrulhar paulino pausa pauta pautar paz pecado pecho peculiar pedalar pedir
+pedunculado pegar peidar peinar pelea pelear pelejar pelicula peligro pelirrojo pellizcar pelo peludo pena
+penalizar pendiente pendulo pendurar penetrar penhorar pensar pension pentamero pentear penultimo peor pequena
+pequenas pequeno pequenos perceber percibir percorrer perder perdida perdoar perdon perdonar perdurar perecer
+peregrino pereza perfeccionar perfecto perfil perfilar perforar perfurar perguntar periodico periodo
+perjudicar perlado permanecer permanente permiso permitir perpetuar perpetuo perplejo perro perseguir
+perseverar persiana persistir persona personal personales personalizar perspectiva persuadir pertencer
+pertenecer perteneciente pertenecientes perturbar peruano perverso perverter pesadilla pesar pescado pescar
+peso pesquero pesquisar pestanejar petreo picaro pico picor picudo pide piden pidio pie piedra piel piensa
+pienso pierde pierna pieza pigmeo pilar pilhar pillar pilotar pingar pinnado pintar pintor piorar piropo
+piscar piscina piso placer plan planar planchar planear planejar planificar plano planta plantar plantear
+plasmar plata platicar plato playa playero plaza plazo plebeyo plegar pleno plural poblado poblar pobre poder
+poderosa poderoso podra podria podrido polaco policia policiar policromo polifago poligamo polinesio politica
+politicas politico politicos poluir polvoriento ponderar poner pongo pontuar popular populares porcino porro
+portada portal portar portatil portazo portico portugues poseer posibilitar posible posibles posicionar
+positiva positivo posponer possibilitar possuir postar postergar posterior posteriores postre postrero
+postular postumo postura potencial potenciar potosino poupar pousar practica practicar practicas practico
+praguejar praticar prazer precaver preceder precio precipitar precisar preciso precolombino precursor
+predecesor predecir predicar predizer preencher preferir prefiere pregar pregunta preguntar prejudicar
+prejuicio prematuro premiar premio premir prender preocupar preocuparse preparar prerromano prescindir
+prescrever presencia presencial presenciar presentar presente presentear presentes presentir preservar
+presidencial presidenciales presidir presion presionar pressentir pressionar pressupor prestamo prestar presto
+presumir presunto presupuesto pretender prevalecer prevenir prever previa previo primaria primavera primer
+primera primeras primeros primigenio primo principal principales principiar principio prisa privado privar
+privatizar privilegiar probable probar problema procedente procedentes proceder procesar proceso processar
+proclamar procrear procriar procurar prodigo producir productor produzir profanar profano profe proferir
+profesar profesional profesionales profesor professar profetizar profunda profundizar profundo profuso
+progenitor programa programar progredir progresar progresivo progreso prohibir proibir projetar prolijo
+prolongar promedio prometedor prometer promiscuo promocionar promotor promover promulgar pronosticar pronto
+pronunciar propagar propenso propia propias propiciar propio propios proponer propongo propor proporcionar
+proposito propuesta propugnar propulsor propuse propuso prorrogar proseguir prospecto prosperando prosperar
+prospero prosseguir protector proteger protelar protestar protocolo provar proveer proveniente provenientes
+prover providenciar provincial provir provocar proxima proximo proximos proyectar proyecto prueba
+psicoeducacion psicologo psiquiatra pte publica publicar publicas publico publicos pudendo pudo pudrir pueblo
+pueda puede pueden puedo puente puerco puerta puerto pues puesto pulcro pulgada pulmon pulsar pulso pulverizar
+punetazo puno puntada puntiagudo punto puntual puntuar purga purgar purificar puritano purpureo purulento puse
+puso qualificar quantificar quebeques quebrantar quebrar quechua quedar quedarse queimar queja quejar quejarse
+quemar querer querido questionar quiebra quiere quieren quiero quieto quimica quimicas quimico quimicos
+quincenal quiso quitar rabia rabieta rabiscar rachar raciocinar racionalizar racionar radical radicales raiz
+rama ranchero rancio ranger rapida rapido raptar raquideo raro rasgar rasgo raspar rastejar rastrear rastrero
+ratificar rato razon razonar reabastecer reabilitar reabrir reaccionar reacender reacio reactivar reafirmar
+reagir reajustar real realcar realengo reales realizar realzar reanimar reanudar reaparecer reaprender
+reasignar reatar reativar reaver reavivar rebaixar rebajar rebasar rebentar rebobinar rebocar rebolar rebotar
+recabar recado recaer recaida recalcar recapitular recargar recarregar recaudar recear receber receitar
+receptor receta recetar rechazar rechazo rechoncho recibir recibo reciclar reciente recientes reciproco
+recitar reclamar reclutar recobrar recoger recolector recoleto recolher recomecar recomendar recompensar
+reconciliar reconhecer reconocer reconsiderar reconstituir reconstruir recopilar recordar recorrer recortar
+recrear recreo recriar recrutar rectangular rectificar rectilineo rector recuar recuerda recuerdo recuperar
+recurrente recurrir recurso recusar red redactar redefinir redescubrir redigir redimir redirigir redoblar
+redobrar redondear redondo reducir reductor reduzir reembolsar reemplazar reencontrar reescrever reescribir
+reestructurar reestruturar reexaminar refazer referir refiere refinado refinanciar refinar refirio reflectir
+reflector reflejar reflejo refletir reflexionar reflexivo reforcar reformar reformular reforzar refrear
+refrescar refrigerar refuerzo refugio refutar regalar regalo regano regatear regenerar regimen regional
+regionales registar registrar registro regla reglamentar regozijar regredir regresar regressar regular
+regulares regularizar rehabilitar rehacer rehusar reina reinar reiniciar reintegrar reinventar reir reiterar
+reivindicar rejeitar rejuvenescer relacionar relajar relanzar relatar relativa relato relaxar relembrar
+religiosa religiosas religioso religiosos rellenar relleno reloj remarcar remediar remedios remendar remeter
+remitir remodelar remontar remoto remover renacentista renacer renano renascer rencor render rendir renegar
+renombrada renovar renunciar reorganizar reorientar reparar repartir repasar repaso repassar repeler repelir
+repensar repente repercutir repetir repite replantear repleto replicar reponer reportar reposar reposo
+repousar repreender represaliado representante representar represor reprimir reprochar reproducir reproductor
+reproduzir reprogramar reprovar republicas repudiar repudio requerer requerir requisitar resaca resaltar
+rescatar rescate rescindir reserva reservar resfriado resfriar resgatar resguardar residencia residir resistir
+resmungar resolver respaldar respecto respeitar respetar respeto respirar resplandecer responder
+responsabilizar responsable respuesta ressaltar ressoar ressuscitar restabelecer restablecer restar
+restaurante restaurar restituir resto restringir resucitar resultado resultar resumen resumir resurgir
+retaliar retardar retener reticulado retificar retirar retirarse retiro reto retocar retomar retornar retrasar
+retraso retratar retrato retribuir retroceder retrogrado reunir reutilizar revaluar revelar revender reventar
+reverter revertir revestir revidar revigorar revirar revisar revistar revitalizar reviver revivir revocar
+revogar revolucionar revolucionario revolver rey reyes rezar rico ridicularizar rie riesgo rigido rina rinon
+rio riojano rios risa riscar ritmo ritual rituales rivales rivalizar robar robo robusto roca rociar rociero
+rockero rococo rodear rodeo rodilla rojas rojiblanco rojo rol romana romanas romanos romper roncar ronda
+ronquido ronronar ropa roquero rosa rosarino rosas rosnar rostro rota roto rotular rotundo roubar rubia rubio
+ruido rumano rumiar ruptura rurales rutina sabana sabe saber sabor saborear sabotar sabotear sacar saciar
+sacrificar sacrilego sacudir sagrada sagradas sagrado sala salario salas saldar saldra sale salgo salida
+salientar salino salir salitrero salon saltar saltarin salto salud saludar salvaguardar salvar samaritano
+samoano sancionar sanear sangrar sangre sangriento sanguineo sanguinolento sanjuanino sano santafesino
+santiaguino santificar santo santos saquear sarraceno satirizar satisfacer satisfazer satisfecho saudar se
+sean seco secreto secretor secuestrar secundaria secundario secundarios sed sediar sediento seducir seductor
+seduzir seguir segunda segurar seguro seleccionar selecionar sellar sem semaforo semana semanal sembrar semear
+semestre semiarido semicalido semiconductor semidesnudo semifinales senal senalar senales sencilla sencillo
+senegales senero senor sensato sensibilizar sensible sentar sentarse sentido sentir sepa separar septentrional
+sepultar sequestrar serbio sereno serie serio serpiente serrar servicio servir sesion severo sevillano sexo
+sexual sexuales siames siente sienten siento sierra siesta siga significado significar significativo sigue
+siguen siguiente siguientes siguio silbar silenciar silencio siliceo silla silvestre simbolizar similar
+similares simpatizar simple simples simplificar simular sinalizar sincero sincronizar sincrono sindrome
+siniestro sinonimo sintetizar sintiendo sintio sintoma sintonizar sirviente sistema sitio situar soberano
+soberbio sobrecarga sobrecargar sobrecarregar sobrehumano sobrellevar sobrepasar sobrepor sobresalir
+sobressair sobreviver sobreviviente sobrevivir sobrevoar sobrino sobrio socavar social sociales socialista
+socializar socio socorrer socorro sofa sofocar sofoco sofrer sol solariego soldar soledad solemne soler
+soletrar solicitante solicitar solidificar solido solitario sollozar sollozo solo soltar soltero solucar
+solucionar solventar somatico sombra sombrio somero someter sonar sondar sonhar sonido sonora sonoro sonreir
+sonrisa sopa sopesar soplar soportar soprar sordido sorprender sorrir sortear soslayar sospecha sospechar
+sossegar sostener sovietico suave suaves suavizar subalpino subalterno subcampeon subcontratar subdesarrollado
+subestimar subida subir subjugar sublinhar submarino submergir submeter subordinar subornar subrayar subsanar
+subscrever subsidiar subsidio subsistir substituir subte subtrair suburbano subvencionar subverter suceder
+sucesor sucinto sucio suculento sucumbir sudanes sudar sudor suegra suegro sueldo suele suelo suelta suelto
+suena sueno suerte suficiente sufocar sufragar sufrir sugerir sugiere sugiero suicida suicidarse suicidio
+sujeitar sujetar sujeto suma sumar sumergir sumerio suministrar superar superdotado superficial superfluo
+superior superiores supermercado supervisar supervisionar supervisor suplementar suplicar suplir supo suponer
+suportar supremo supresor suprimir suprir sur surcoreano surgir surpreender surtar suscitar suscribir
+susodicho suspeitar suspender suspenso suspirar suspiro sussurrar sustancia sustentar suster sustituir
+sustituto susto susurrar suturar tabaco tabla tactica tagarelar taiwanes tallar taller tamano tampoco tanguero
+tapar tapon taquicardia tarasco tardar tarde tardio tarea tarjeta tartaro tartesio tatuaje tatuar taurino taza
+teatral teatro tebano techo teclado teclear tecnica tecnicas tecnico tejado tele telefonar telefonear telefono
+televisor tema temario tematica temblar temblor temer temor temperar temporada temporadas temporal temprana
+temprano tendencia tender tendra tener tenga tengo tensar tenso tensor tentar teoria teorico terapeuta terapia
+tercer tercera tercio termica terminal terminales terminar termofilo ternura terraqueo terreno terrestre
+terrestres territorial terror tesalio tesis tesoro test testar testemunhar testificar testigo testimoniar
+teuton texto tibetano tiempo tienda tienen tierno tierra tijera timbre timido tingir tio tipica tipico tipicos
+tipificar tipo tirado tirar tiroideo tiroles titular titulo toalla tobillo tocar toledano tolerar toma tomar
+tome tonificar tono tonto torcer torero tormenta tornar toro torre torres torturar tos toscano tossir total
+totonaco toxico trabajador trabajar trabajo trabalhar trabar tracar tracio tractor tradicional tradicionales
+traducir traduzir trae traer traera traficar trafico tragar traicionar traiga trajo tramar tramitar tramite
+trampa trancar tranquilizar tranquilo transar transbordar transcender transcrever transcurrir transferir
+transformar transgresor transitar translucido transmisor transmitir transpirar transpor transportar transporte
+transverso trapacear trascender trasero trasladar traslado traslucido trasmitir traspasar trastorno tratado
+tratamiento tratar trato trauma travar travieso trazar trazer treinar tremendo tremer tren trepar tribunal
+tribunales tributar tricotar trilhar trilobulado tripa triplicar triste tristeza triturar triunfar trocar
+tropecar tropezar troyano trunco tto tucumano tumbar tumor tunecino tunel turbio turbulento turistica
+turistico turisticos turno tutelar tutor tutoria tuve tuvo ubicar ubicuo ud uds ulcera ultima ultimar ultimas
+ultimo ultimos ultramarino ultrapassar umbral umbrio una unico unicos unificar uniforme uniformizar unir
+universal univoco urbano urbanos urgencia urgente urinar uruguayo usar uso usuario usufruir usurpar uterino
+util utilizar uzbeco uzbeko va vaca vaciar vacilar vacinar vacio vacuna vacunar vacuno vagabundo vaguear vale
+valer validar valido valiente valle vallisoletano valor valorar valorizar vamos van vandalo vaporizar vaquero
+variable variante variar variopinto varrer vasallo vascon vascongado vasculhar vaso vaya ve vea veces
+vecindario vecino vectorial vegetal vejez vela velejar velludo vena vencer vender vendra veneno venerar
+venezolano venga venganza vengar venir venta ventana ventilar veo ver veraniego verano verbal verbalizar
+verdad verdadera verdadero verde verdes verguenza verificar versatil verter vertical vertigo vespertino vestir
+veterano vetusto vez vi via viajar viaje vibrar vicio victima victoria vida video videojuego videollamada
+viejo viejos viene vienen viento vientre vigiar vigilar vigorar vigues vikingo villa villano vimos vincular
+vinculo vingar vinieron vino vio violar violencia violento virgen virtual virulento visible visigodo vision
+visita visitante visitar vislumbrar vista visto visual visualizar vital vitamina vitreo viudo vivido vivienda
+vivir vivo vizcaino vocales volar volcar voltar voltear volumen voluntad volver vomitar vomito votante voy voz
+vuelo vuelta vuelto vuelve vuelven vulnerable vulnerar xenofobo xerofilo xingar yendo yerno yucateco yugoslavo
+zamorano zangar zapato zapoteco zaragozano zarpar zombar zona zumbido
 `);
