@@ -1,0 +1,31 @@
+import { openCalendarSettings } from '../calendarActions';
+import { test } from '../fixtures';
+import { captureState } from './captureState';
+
+test('calendar sync', async ({ preview }) => {
+  await preview.openApp();
+  await openCalendarSettings(preview);
+  await captureState(preview, 'calendar-off');
+  await preview.pressButton('Allow calendar access');
+  await preview.pressButton('Choose a calendar');
+  await captureState(preview, 'calendar-choice');
+  await preview.getControl('radio', /^Personal/).click();
+  await preview.pressButton('Turn on calendar sync');
+  await captureState(preview, 'calendar-add-upcoming');
+  await preview.setPanelCheckbox('Calendar writes fail', true);
+  await preview.pressButton('Add to calendar');
+  await preview.getText(/some events couldn’t be updated/).waitFor();
+  await captureState(preview, 'calendar-failed');
+  await preview.setPanelCheckbox('Calendar writes fail', false);
+  await preview.pressButton('Retry');
+  await preview.getText('Your calendar is up to date').waitFor();
+  await captureState(preview, 'calendar-on');
+  await preview.pressPanelButton('Revoke calendar access');
+  await captureState(preview, 'calendar-denied');
+  await preview.pressButton('Back');
+  await captureState(preview, 'calendar-settings-row');
+  await preview.openTab('Sessions');
+  await captureState(preview, 'calendar-agenda-banner');
+  await preview.phone.getByTestId('up-next').click();
+  await captureState(preview, 'calendar-switch-denied');
+});
