@@ -9,7 +9,7 @@ import { renderApp } from './renderApp';
 /** The day after `TEST_NOW`. */
 export const TUESDAY_AT_15 = parseLocalTime('2027-03-16T15:00');
 
-export function enableCalendarSync(database: Database) {
+export function seedCalendarSettings(database: Database) {
   return updateSettings(database, { calendarSync: true, calendarId: 'practice' });
 }
 
@@ -32,7 +32,7 @@ export async function renderAppWithSync(starts = [TUESDAY_AT_15]) {
   const app = await renderApp({
     services,
     seed: async (database) => {
-      await enableCalendarSync(database);
+      await seedCalendarSettings(database);
       const patientId = await addPatient(database, { preferredName: 'Lena' });
       for (const startsAt of starts) await addCalendarSession(database, patientId, { startsAt });
     },

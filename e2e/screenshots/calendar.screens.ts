@@ -18,6 +18,7 @@ test('calendar sync', async ({ preview }) => {
   await captureState(preview, 'calendar-failed');
   await preview.setPanelCheckbox('Calendar writes fail', false);
   await preview.pressButton('Retry');
+  await captureState(preview, 'calendar-progress');
   await preview.getText('Your calendar is up to date').waitFor();
   await captureState(preview, 'calendar-on');
   await preview.pressPanelButton('Revoke calendar access');

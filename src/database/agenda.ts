@@ -2,6 +2,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 import { sql, type RawBuilder } from 'kysely';
 import { MINUTE_MS, type TimeRange } from '../domain/calendarDate';
+import type { IntervalWeeks } from '../domain/recurrence';
 import type { SessionStatus } from '../domain/session';
 import type { Database, SqlBoolean } from './Database';
 import { SESSION_HAS_DRAFT, SESSION_NEEDS_NOTE, SESSION_NUMBER } from './sessionExpressions';
@@ -15,7 +16,7 @@ export interface AgendaSession {
   status: SessionStatus;
   sessionNumber: number | null;
   /** Null outside a series. */
-  intervalWeeks: 1 | 2 | 4 | null;
+  intervalWeeks: IntervalWeeks | null;
   needsNote: boolean;
   hasDraft: boolean;
 }

@@ -1,6 +1,7 @@
 import { startOfDay } from 'date-fns/startOfDay';
 import { sql, type RawBuilder } from 'kysely';
-import { toSqlBoolean, type Database } from './Database';
+import { runInTransaction, toSqlBoolean, type Database } from './Database';
+import { updateSettings } from './settings';
 
 /** A session whose event differs from what it should be. States are serialized `CalendarEventState` values. */
 export interface CalendarChange {
@@ -64,16 +65,19 @@ export async function countUpcomingSessions(database: Database, now: number): Pr
   return row.sessionCount;
 }
 
-/** Sets the calendar switch of every scheduled session from today on. */
-export async function setUpcomingCalendarSwitches(
+/** Turns sync on, and sets the switch of every scheduled session from today on to `includesUpcomingSessions`. */
+export function enableCalendarSync(
   database: Database,
-  isEnabled: boolean,
+  includesUpcomingSessions: boolean,
   now: number,
 ): Promise<void> {
-  await database
-    .updateTable('sessions')
-    .set({ isCalendarEnabled: toSqlBoolean(isEnabled) })
-    .where('status', '=', 'scheduled')
-    .where('startsAt', '>=', startOfDay(now).getTime())
-    .execute();
+  return runInTransaction(database, async (transaction) => {
+    await updateSettings(transaction, { calendarSync: true });
+    await transaction
+      .updateTable('sessions')
+      .set({ isCalendarEnabled: toSqlBoolean(includesUpcomingSessions) })
+      .where('status', '=', 'scheduled')
+      .where('startsAt', '>=', startOfDay(now).getTime())
+      .execute();
+  });
 }

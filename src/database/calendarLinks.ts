@@ -59,6 +59,15 @@ export function listLinkedEvents(
     .execute();
 }
 
+/** Returns the id of every event that the app knows, of any date, including those of deleted sessions. */
+export async function listAllEventIds(database: Database): Promise<string[]> {
+  const { rows } = await sql<{ calendarEventId: string }>`
+    SELECT calendarEventId FROM sessions WHERE calendarEventId IS NOT NULL
+    UNION SELECT calendarEventId FROM orphaned_calendar_events
+  `.execute(database);
+  return rows.map((row) => row.calendarEventId);
+}
+
 /** Returns the states of events whose creation began and whose id was never stored. */
 export async function listUnconfirmedEventStates(database: Database): Promise<string[]> {
   const rows = await database

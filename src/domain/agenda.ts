@@ -46,13 +46,6 @@ export function groupByDate<Item extends { startsAt: number }>(
   return sessionsByDate;
 }
 
-export function isAwaitingAttendance(
-  session: SessionTime & Pick<SessionFields, 'status'>,
-  now: number,
-): boolean {
-  return session.status === 'scheduled' && getSessionEnd(session) <= now;
-}
-
 /** Returns the first full hour after the day's last session, or 09:00 if that day has none or no hour left. */
 export function suggestSessionStart(date: CalendarDate, daySessions: readonly SessionTime[]): number {
   const defaultStartsAt = parseCalendarDate(date).setHours(FIRST_SESSION_HOUR);
@@ -66,10 +59,11 @@ export function suggestSessionStart(date: CalendarDate, daySessions: readonly Se
 /** Returns "Today, January 12", "Friday, January 15", or the date with its year outside the current one. */
 export function formatDayHeading(date: CalendarDate, now: number, formatter: Formatter): string {
   const day = parseCalendarDate(date);
-  const relativeNames: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
-  const dayName = relativeNames[differenceInCalendarDays(day, now)] ?? formatter.formatDate(day, 'weekday');
+  const isAdjacent = Math.abs(differenceInCalendarDays(day, now)) <= 1;
+  const dayName = isAdjacent ? formatter.formatRelativeDate(day, now) : formatter.formatDate(day, 'weekday');
   const isCurrentYear = day.getFullYear() === new Date(now).getFullYear();
-  return `${dayName}, ${formatter.formatDate(day, isCurrentYear ? 'longMonthDay' : 'long')}`;
+  const heading = `${dayName}, ${formatter.formatDate(day, isCurrentYear ? 'longMonthDay' : 'long')}`;
+  return heading.charAt(0).toUpperCase() + heading.slice(1);
 }
 
 /** Returns "Now · 20 min left", "Up next · in 25 min" or "Up next · tomorrow". */

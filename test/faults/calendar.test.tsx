@@ -4,7 +4,7 @@ import { fillField, openTab, openTimelineEntry, pressButton, simulateBackground 
 import { addPatient, parseLocalTime } from '../builders';
 import {
   addCalendarSession,
-  enableCalendarSync,
+  seedCalendarSettings,
   renderAppWithSync,
   TUESDAY_AT_15,
   waitForEventCount,
@@ -31,7 +31,7 @@ describe('permission revoked after the second of four events', () => {
     const app = await renderApp({
       services,
       seed: async (database) => {
-        await enableCalendarSync(database);
+        await seedCalendarSettings(database);
         const patientId = await addPatient(database);
         for (const week of [0, 1, 2, 3])
           await addCalendarSession(database, patientId, {

@@ -9,14 +9,16 @@ import {
   type AgendaSession,
 } from '../../database/agenda';
 import { getAgendaRange, groupByDate, suggestSessionStart } from '../../domain/agenda';
-import { toCalendarDate, toTimeRange, type CalendarDate } from '../../domain/calendarDate';
+import { parseCalendarDate, toCalendarDate, toTimeRange, type CalendarDate } from '../../domain/calendarDate';
 import { useCurrentTime } from '../../services/useCurrentTime';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { useFormatter } from '../../ui/FormatterProvider';
 import { TabHeader } from '../../ui/Header';
 import type { ListHandle } from '../../ui/List';
 import { QueryFallback } from '../../ui/QueryFallback';
 import { Screen } from '../../ui/Screen';
+import { useLock } from '../lock/LockContext';
 import { usePatientPicker } from '../patients/usePatientPicker';
 import { useDatabaseQuery } from '../storage/useDatabaseQuery';
 import { buildAgendaItems, type AgendaItem } from './agendaItems';
@@ -39,12 +41,16 @@ interface AgendaListProps {
 }
 
 function AgendaList({ agenda: { date, sessions, overview }, now, onAddSession }: AgendaListProps): ReactNode {
+  const formatter = useFormatter();
   const listRef = useRef<ListHandle<AgendaItem>>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [date]);
 
   const items = buildAgendaItems(sessions, date, now);
+  const [firstDay, lastDay] = [date, getAgendaRange(date).endDate].map((day) =>
+    formatter.formatDate(parseCalendarDate(day), 'monthDay'),
+  );
   return (
     <SessionList
       ref={listRef}
@@ -58,7 +64,7 @@ function AgendaList({ agenda: { date, sessions, overview }, now, onAddSession }:
           isInline
           icon={CalendarDays}
           title="No sessions"
-          message="Nothing is booked for this day or the six after it."
+          message={`Nothing is booked from ${firstDay} to ${lastDay}.`}
         >
           <Button label="Add session" icon={Plus} onPress={onAddSession} />
         </EmptyState>
@@ -70,6 +76,7 @@ function AgendaList({ agenda: { date, sessions, overview }, now, onAddSession }:
 export function AgendaScreen(): ReactNode {
   const navigation = useNavigation();
   const pickPatient = usePatientPicker();
+  const { isLocked } = useLock();
   const now = useCurrentTime();
   const today = toCalendarDate(now);
   const [selectedDate, selectDate] = useSelectedDate(today);
@@ -82,7 +89,8 @@ export function AgendaScreen(): ReactNode {
       sessions: await listAgendaSessions(database, range),
       overview: await getAgendaOverview(database, now),
     }),
-    { keepsPreviousData: true },
+    // The key changes every minute, which must not read patient data while the app is locked.
+    { keepsPreviousData: true, enabled: !isLocked },
   );
   const bookedSessionsByDate = groupByDate(
     query.data?.sessions.filter((session) => session.status !== 'cancelled') ?? [],

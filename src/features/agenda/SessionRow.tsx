@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { AgendaSession } from '../../database/agenda';
-import { isAwaitingAttendance } from '../../domain/agenda';
-import { getSessionEnd } from '../../domain/session';
+import { INTERVAL_LABELS } from '../../domain/recurrence';
+import { getSessionEnd, isAttendanceDue } from '../../domain/session';
 import { useFormatter } from '../../ui/FormatterProvider';
-import { Column } from '../../ui/Layout';
+import { Column, Row } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 import { TONE_COLORS } from '../../ui/theme/colors';
 import { useTheme } from '../../ui/theme/ThemeContext';
@@ -15,11 +16,12 @@ import { AttendanceButtons } from './AttendanceButtons';
 import { useOpenSession } from './useOpenSession';
 
 const MAX_TIME_SCALE = 1.4;
+// With less width for the name and the badge, the badge moves below the name.
+const MIN_INLINE_BADGE_WIDTH = 300;
 
 function describeSession({ sessionNumber, intervalWeeks, durationMin }: AgendaSession): string {
   if (sessionNumber !== null) return `Session ${sessionNumber}`;
-  if (intervalWeeks === null) return `${durationMin} min`;
-  return intervalWeeks === 1 ? 'Weekly' : `Every ${intervalWeeks} weeks`;
+  return intervalWeeks === null ? `${durationMin} min` : INTERVAL_LABELS[intervalWeeks];
 }
 
 function getReminder({ hasDraft, needsNote }: AgendaSession): string | null {
@@ -34,6 +36,7 @@ export function SessionRow({ session, now }: { session: AgendaSession; now: numb
   const { fullName, startsAt, status } = session;
   const reminder = getReminder(session);
   const timeWidth = (formatter.locale.uses24HourClock ? 42 : 68) * Math.min(fontScale, MAX_TIME_SCALE);
+  const isBadgeInline = useSafeAreaFrame().width - timeWidth >= MIN_INLINE_BADGE_WIDTH && !isLargeText;
   const statusColor = colors[TONE_COLORS[SESSION_STATUS_TONES[status]].foreground];
   const badge = <SessionStatusBadge status={status} />;
 
@@ -53,17 +56,19 @@ export function SessionRow({ session, now }: { session: AgendaSession; now: numb
           <Text weight="semibold" color={status === 'cancelled' ? 'textSecondary' : 'text'} numberOfLines={2}>
             {fullName}
           </Text>
-          <Text variant="secondary" color="textSecondary">
-            {describeSession(session)}
-            {reminder !== null && (
-              <Text variant="secondary" weight="medium" color="warning">{` · ${reminder}`}</Text>
-            )}
-          </Text>
-          {isLargeText && <View style={styles.stackedBadge}>{badge}</View>}
+          <Row isSpread isWrapping gap="xs">
+            <Text variant="secondary" color="textSecondary" style={styles.description}>
+              {describeSession(session)}
+              {reminder !== null && (
+                <Text variant="secondary" weight="medium" color="warning">{` · ${reminder}`}</Text>
+              )}
+            </Text>
+            {!isBadgeInline && badge}
+          </Row>
         </Column>
-        {!isLargeText && badge}
+        {isBadgeInline && badge}
       </Touchable>
-      {isAwaitingAttendance(session, now) && <AttendanceButtons session={session} />}
+      {isAttendanceDue(session, now) && <AttendanceButtons session={session} />}
     </>
   );
 }
@@ -77,5 +82,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   statusBar: { alignSelf: 'stretch', width: 3, borderRadius: RADIUS.round },
-  stackedBadge: { alignItems: 'flex-start', marginTop: SPACING.xs },
+  description: { maxWidth: '100%' },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { AgendaSession } from '../../database/agenda';
-import { isAwaitingAttendance } from '../../domain/agenda';
+import { isAttendanceDue } from '../../domain/session';
 import { useServices } from '../../services/ServicesContext';
 
 /** Opens the editor, with the cursor in the notes when a note is due. */
@@ -11,6 +11,6 @@ export function useOpenSession(): (session: AgendaSession) => void {
     navigation.navigate('SessionEditor', {
       patientId: session.patientId,
       sessionId: session.id,
-      focusesNotes: session.needsNote || isAwaitingAttendance(session, clock.getTime()),
+      focusesNotes: session.needsNote || isAttendanceDue(session, clock.getTime()),
     });
 }

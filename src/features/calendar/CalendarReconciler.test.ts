@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { addPatient, buildPatient, buildSession, parseLocalTime, TEST_NOW } from '../../../test/builders';
-import { addCalendarSession, enableCalendarSync, TUESDAY_AT_15 } from '../../../test/calendarSupport';
+import { addCalendarSession, seedCalendarSettings, TUESDAY_AT_15 } from '../../../test/calendarSupport';
 import { createTestServices, openTestDatabase } from '../../../test/createTestServices';
+import { runInTransaction } from '../../database/Database';
 import { deletePatient, savePatient } from '../../database/patients';
 import { deleteSession, findSession, saveSession, setSessionStatus } from '../../database/sessions';
 import { updateSettings } from '../../database/settings';
@@ -19,7 +20,7 @@ async function setUpSync() {
   const { calendar } = services;
   calendar.setPermission('granted');
   const database = await openTestDatabase(services);
-  await enableCalendarSync(database);
+  await seedCalendarSettings(database);
   const patientId = await addPatient(database, { preferredName: 'Lena' });
   const sessionId = await addCalendarSession(database, patientId);
   const refreshData = jest.fn(async () => undefined);
@@ -315,8 +316,10 @@ describe('an event deleted outside the app', () => {
 
   it('is looked for nearest first, and by id only when a listing lacks it, among 1,300 events', async () => {
     const { calendar, database, reconciler, patientId } = await setUpSync();
-    for (let index = 1; index < 1_300; index++)
-      await addCalendarSession(database, patientId, { startsAt: TUESDAY_AT_15 + index * 6 * HOUR_MS });
+    await runInTransaction(database, async (transaction) => {
+      for (let index = 1; index < 1_300; index++)
+        await addCalendarSession(transaction, patientId, { startsAt: TUESDAY_AT_15 + index * 6 * HOUR_MS });
+    });
     await reconciler.syncChanges();
     for (const eventId of ['event-1300', 'event-2', 'event-650']) calendar.deleteEventExternally(eventId);
     const hasEvent = jest.spyOn(calendar, 'hasEvent');
@@ -338,7 +341,7 @@ describe('failures', () => {
 
     await reconciler.syncChanges();
 
-    expect(reconciler.getStatus()).toEqual({ failure: 'calendarMissing', progress: null });
+    expect(reconciler.getStatus()).toEqual({ isRunning: false, failure: 'calendarMissing', progress: null });
   });
 
   it('reports a full disk, and adds no event that it could not record', async () => {

@@ -16,6 +16,7 @@ const VERIFICATION_BATCH_SIZE = 50;
 export type SyncFailure = CalendarFailure | 'diskFull';
 
 export interface SyncStatus {
+  isRunning: boolean;
   /** The failure of the last finished run. It stays while the next run is in progress. */
   failure: SyncFailure | null;
   /** Null unless events are being written. */
@@ -39,7 +40,7 @@ function classifyFailure(error: unknown): SyncFailure {
 /** Makes the phone's calendar match the sessions, in the background and one step at a time. */
 export class CalendarReconciler {
   readonly statusEvents = new Emitter();
-  private status: SyncStatus = { failure: null, progress: null };
+  private status: SyncStatus = { isRunning: false, failure: null, progress: null };
   private readonly writer: CalendarEventWriter;
   private activeRun: Promise<void> | null = null;
   private isStarted = false;
@@ -72,6 +73,7 @@ export class CalendarReconciler {
   /** Writes what has changed. A run in progress starts over, with the new rows. Never rejects. */
   syncChanges(): Promise<void> {
     this.isRunRequested = true;
+    this.updateStatus({ isRunning: true });
     return (this.activeRun ??= Promise.resolve().then(() => this.runWhileRequested()));
   }
 
@@ -83,7 +85,7 @@ export class CalendarReconciler {
 
   /** Clears the failure first, so that a repeated failure is reported again. */
   retrySync(): Promise<void> {
-    this.updateStatus({ failure: null });
+    this.updateStatus({ isRunning: true, failure: null });
     return this.syncAndVerify();
   }
 
@@ -95,7 +97,7 @@ export class CalendarReconciler {
     while (this.isRunRequested && this.isStarted) {
       this.isRunRequested = false;
       const failure = await this.runOnce().catch(classifyFailure);
-      if (!this.isInterrupted) this.updateStatus({ failure, progress: null });
+      if (!this.isInterrupted) this.updateStatus({ isRunning: false, failure, progress: null });
     }
     this.activeRun = null;
   }
@@ -103,6 +105,7 @@ export class CalendarReconciler {
   private async runOnce(): Promise<SyncFailure | null> {
     const { calendarSync, calendarId } = await getSettings(this.database);
     const failure = await this.runSteps(await this.listSteps(calendarId));
+    this.updateStatus({ progress: null });
     await this.publishSwitchChanges();
     if (this.isVerificationDue && calendarSync && calendarId !== null) await this.verifyEvents(calendarId);
     return failure;
@@ -167,9 +170,7 @@ export class CalendarReconciler {
   }
 
   private updateStatus(changes: Partial<SyncStatus>): void {
-    const status = { ...this.status, ...changes };
-    if (status.failure === this.status.failure && status.progress === this.status.progress) return;
-    this.status = status;
+    this.status = { ...this.status, ...changes };
     this.statusEvents.emit();
   }
 }

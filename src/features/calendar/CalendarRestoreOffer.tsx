@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import type { DeviceCalendar } from '../../services/CalendarService';
+import { useToast } from '../../ui/overlay/ToastProvider';
 import { useDialogs } from '../../ui/overlay/useDialogs';
 import { useLock } from '../lock/LockContext';
 import { useUpdateSettings } from '../settings/useUpdateSettings';
@@ -12,6 +13,7 @@ export function CalendarRestoreOffer(): ReactNode {
   const { isLocked } = useLock();
   const updateSettings = useUpdateSettings();
   const dialogs = useDialogs();
+  const showToast = useToast();
   const setup = useCalendarSetup();
 
   async function askForCalendar(signal: AbortSignal): Promise<DeviceCalendar | null> {
@@ -36,8 +38,11 @@ export function CalendarRestoreOffer(): ReactNode {
     const chosenCalendar = await askForCalendar(signal);
     // A lock dismisses the dialog too. That is no answer, so the offer returns after the unlock.
     if (signal.aborted) return;
-    if (chosenCalendar) await setup.turnOnSync(chosenCalendar.id, true);
-    else await updateSettings({ calendarSync: false });
+    // Each session keeps its restored switch, so one that the user kept out of the calendar stays out.
+    const isSaved = await updateSettings(
+      chosenCalendar ? { calendarId: chosenCalendar.id } : { calendarSync: false },
+    );
+    if (isSaved) showToast({ message: `Calendar sync is ${chosenCalendar ? 'on' : 'off'}` });
   });
 
   const isOfferDue = calendarSync && calendarId === null && !isLocked;

@@ -10,7 +10,12 @@ import {
   simulateBackground,
 } from '../../../test/actions';
 import { addPatient, addSession } from '../../../test/builders';
-import { renderAppWithSync, TUESDAY_AT_15, waitForEventCount } from '../../../test/calendarSupport';
+import {
+  addCalendarSession,
+  renderAppWithSync,
+  TUESDAY_AT_15,
+  waitForEventCount,
+} from '../../../test/calendarSupport';
 import { createTestServices, openTestDatabase } from '../../../test/createTestServices';
 import { launchApp, renderApp } from '../../../test/renderApp';
 import type { Database } from '../../database/Database';
@@ -143,13 +148,15 @@ describe('after a restore', () => {
     const services = createTestServices();
     const database = await openTestDatabase(services);
     await updateSettings(database, { disclaimerAccepted: true, calendarSync: true });
-    await seedUpcomingSession(database);
+    const patientId = await addPatient(database);
+    await addCalendarSession(database, patientId);
+    await addCalendarSession(database, patientId, { isCalendarEnabled: false });
     launchApp(services);
     await screen.findByText('Add sessions to your calendar?');
     return { services, database };
   }
 
-  it('adds upcoming sessions to the chosen calendar', async () => {
+  it('adds the upcoming sessions whose switch is on to the chosen calendar', async () => {
     const { services } = await launchRestoredApp();
 
     await pressButton('Choose a calendar');

@@ -42,7 +42,7 @@ function CalendarSettings({ access, onBack }: { access: CalendarAccess; onBack: 
     if (permission === 'requestable') return { label: 'Allow calendar access', run: actions.allowAccess };
     if (!targetCalendar) return { label: 'Choose a calendar', run: actions.chooseCalendar };
     if (calendarSync) return null;
-    return { label: 'Turn on calendar sync', run: () => actions.turnOnSync(targetCalendar.id) };
+    return { label: 'Turn on calendar sync', run: actions.turnOnSync };
   }
 
   const nextStep = getNextStep();
@@ -67,12 +67,12 @@ function CalendarSettings({ access, onBack }: { access: CalendarAccess; onBack: 
           />
         )}
       </CardGroup>
-      <EventTitleSection />
       <Banner
         tone="neutral"
         icon={Cloud}
-        message="A calendar may sync to an account, such as iCloud or Google, and take each event’s title and time with it. Events hold no notes."
+        message="A calendar may sync titles and times to an account, such as iCloud or Google. Events hold no notes."
       />
+      <EventTitleSection />
       {calendarSync && (
         <Button
           label="Turn off calendar sync"

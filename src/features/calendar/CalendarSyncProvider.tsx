@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useServices } from '../../services/ServicesContext';
 import { useAppStatusChange } from '../../services/useAppStatusChange';
 import { useToast } from '../../ui/overlay/ToastProvider';
@@ -8,14 +8,14 @@ import { CalendarReconciler } from './CalendarReconciler';
 import { CalendarRestoreOffer } from './CalendarRestoreOffer';
 import { CalendarSyncContext, useRetrySync, useSyncStatus } from './CalendarSyncContext';
 
-function SyncFailureToast(): ReactNode {
+function SyncFailureToast({ isSuppressed }: { isSuppressed: boolean }): ReactNode {
   const failure = useSyncStatus('failure');
   const retrySync = useRetrySync();
   const { calendarSync } = useSettings();
   const showToast = useToast();
 
   const reportFailure = useEffectEvent(() => {
-    if (!calendarSync) return;
+    if (isSuppressed || !calendarSync) return;
     showToast({
       message: 'Sessions are saved, but the calendar wasn’t updated',
       action: { label: 'Retry', onPress: retrySync },
@@ -34,6 +34,8 @@ export function CalendarSyncProvider({ children }: PropsWithChildren): ReactNode
   const { writeEvents, refreshData } = useStorage();
   const { isLocked } = useLock();
   const [reconciler] = useState(() => new CalendarReconciler(database, services, refreshData));
+  const [isToastSuppressed, setIsToastSuppressed] = useState(false);
+  const contextValue = useMemo(() => ({ reconciler, setIsToastSuppressed }), [reconciler]);
   const [foregroundCount, setForegroundCount] = useState(0);
   useAppStatusChange((status) => {
     if (status === 'active') setForegroundCount((count) => count + 1);
@@ -54,8 +56,8 @@ export function CalendarSyncProvider({ children }: PropsWithChildren): ReactNode
   }, [reconciler, foregroundCount, isLocked]);
 
   return (
-    <CalendarSyncContext value={reconciler}>
-      <SyncFailureToast />
+    <CalendarSyncContext value={contextValue}>
+      <SyncFailureToast isSuppressed={isToastSuppressed} />
       <CalendarRestoreOffer />
       {children}
     </CalendarSyncContext>

@@ -1,5 +1,6 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -8,7 +9,7 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
 import { useSettings } from '../storage/StorageContext';
 import type { SyncFailure } from './CalendarReconciler';
-import { useRetrySync, useSyncStatus } from './CalendarSyncContext';
+import { useRetrySync, useSuppressFailureToast, useSyncStatus } from './CalendarSyncContext';
 
 const FAILURE_MESSAGES: Record<SyncFailure, string> = {
   noPermission: 'Your sessions are saved. The calendar can’t be updated without access.',
@@ -19,9 +20,11 @@ const FAILURE_MESSAGES: Record<SyncFailure, string> = {
 
 export function SyncStatusCard(): ReactNode {
   const { calendarSync } = useSettings();
+  const isRunning = useSyncStatus('isRunning');
   const failure = useSyncStatus('failure');
   const progress = useSyncStatus('progress');
   const retrySync = useRetrySync();
+  useSuppressFailureToast();
 
   if (progress) {
     const { completedCount, totalCount } = progress;
@@ -47,6 +50,8 @@ export function SyncStatusCard(): ReactNode {
       />
     );
   }
+  if (calendarSync && isRunning)
+    return <Banner tone="neutral" icon={RefreshCw} message="Checking your calendar…" />;
   if (calendarSync)
     return <Banner tone="primary" icon={CalendarCheck} message="Your calendar is up to date" />;
   return (

@@ -1,8 +1,4 @@
-import {
-  listLinkedEvents,
-  listOrphanedEventIds,
-  listUnconfirmedEventStates,
-} from '../../database/calendarLinks';
+import { listAllEventIds, listUnconfirmedEventStates } from '../../database/calendarLinks';
 import type { Database } from '../../database/Database';
 import type { CalendarService } from '../../services/CalendarService';
 import { findUnlinkedEvent } from './CalendarEventWriter';
@@ -21,8 +17,7 @@ async function listDeletions(
   database: Database,
   calendar: CalendarService,
 ): Promise<(() => Promise<void>)[]> {
-  const links = await listLinkedEvents(database, Number.MIN_SAFE_INTEGER, 0);
-  const eventIds = [...links.map((link) => link.eventId), ...(await listOrphanedEventIds(database))];
+  const eventIds = await listAllEventIds(database);
   const unconfirmedStates = await listUnconfirmedEventStates(database);
   return [
     ...eventIds.map((eventId) => () => calendar.deleteEvent(eventId)),

@@ -1,11 +1,12 @@
-import { countUpcomingSessions } from '../../database/calendarChanges';
+import { countUpcomingSessions, enableCalendarSync } from '../../database/calendarChanges';
 import { formatCount } from '../../domain/text';
 import { useServices } from '../../services/ServicesContext';
 import { useToast } from '../../ui/overlay/ToastProvider';
 import { useDialogs } from '../../ui/overlay/useDialogs';
 import { useUpdateSettings } from '../settings/useUpdateSettings';
-import { useDatabase, useSettings } from '../storage/StorageContext';
-import { describeWriteFailure } from '../storage/useWrite';
+import { useSettings } from '../storage/StorageContext';
+import { useRead } from '../storage/useRead';
+import { useWrite } from '../storage/useWrite';
 import { useRetrySync } from './CalendarSyncContext';
 import type { CalendarAccess } from './useCalendarAccess';
 import { useCalendarSetup } from './useCalendarSetup';
@@ -13,13 +14,14 @@ import { useCalendarSetup } from './useCalendarSetup';
 interface CalendarSettingsActions {
   allowAccess(): Promise<void>;
   chooseCalendar(): Promise<void>;
-  turnOnSync(calendarId: string): Promise<void>;
+  turnOnSync(): Promise<void>;
   turnOffSync(): Promise<void>;
 }
 
 /** The actions of the calendar settings screen, each with its question. */
 export function useCalendarSettingsActions(access: CalendarAccess): CalendarSettingsActions {
-  const database = useDatabase();
+  const executeRead = useRead();
+  const executeWrite = useWrite();
   const { clock } = useServices();
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
@@ -28,9 +30,13 @@ export function useCalendarSettingsActions(access: CalendarAccess): CalendarSett
   const setup = useCalendarSetup();
   const retrySync = useRetrySync();
 
-  /** Resolves null when the user cancels. */
+  /** Resolves null when the user cancels or the read fails. */
   async function askToAddUpcomingSessions(): Promise<boolean | null> {
-    const sessionCount = await countUpcomingSessions(database, clock.getTime());
+    const result = await executeRead(async (database) => ({
+      sessionCount: await countUpcomingSessions(database, clock.getTime()),
+    }));
+    if (!result) return null;
+    const { sessionCount } = result;
     if (sessionCount === 0) return false;
     return dialogs.askChoice({
       title: `Add ${formatCount(sessionCount, 'upcoming session')}?`,
@@ -61,13 +67,13 @@ export function useCalendarSettingsActions(access: CalendarAccess): CalendarSett
       if (isConfirmed) await updateSettings({ calendarId: chosenCalendar.id });
     },
 
-    async turnOnSync(calendarId) {
-      try {
-        const includesUpcomingSessions = await askToAddUpcomingSessions();
-        if (includesUpcomingSessions !== null) await setup.turnOnSync(calendarId, includesUpcomingSessions);
-      } catch (error) {
-        await dialogs.showMessage({ title: 'Couldn’t turn on sync', message: describeWriteFailure(error) });
-      }
+    async turnOnSync() {
+      const includesUpcomingSessions = await askToAddUpcomingSessions();
+      if (includesUpcomingSessions === null) return;
+      const isSaved = await executeWrite((database, now) =>
+        enableCalendarSync(database, includesUpcomingSessions, now),
+      );
+      if (isSaved) showToast({ message: 'Calendar sync is on' });
     },
 
     async turnOffSync() {

@@ -1,13 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { setUpcomingCalendarSwitches } from '../../database/calendarChanges';
-import { runInTransaction } from '../../database/Database';
-import { updateSettings } from '../../database/settings';
 import type { DeviceCalendar } from '../../services/CalendarService';
 import { useServices } from '../../services/ServicesContext';
-import { useToast } from '../../ui/overlay/ToastProvider';
 import { useDialogs } from '../../ui/overlay/useDialogs';
 import { useSettings } from '../storage/StorageContext';
-import { useWrite } from '../storage/useWrite';
 import { CALENDAR_ACCESS_KEY, readCalendarAccess, type CalendarAccess } from './useCalendarAccess';
 
 export const GRANT_ACCESS_HINT = 'Allow full calendar access in your phone’s settings.';
@@ -19,21 +14,18 @@ interface CalendarSetup {
   openPhoneSettings(): Promise<void>;
   /** Resolves null when the user cancels, or when the phone has no calendar. */
   askForCalendar(calendars: DeviceCalendar[]): Promise<DeviceCalendar | null>;
-  turnOnSync(calendarId: string, includesUpcomingSessions: boolean): Promise<void>;
 }
 
 export function describeAccount({ accountName }: DeviceCalendar): string {
   return accountName === null ? 'On this phone' : `Syncs with ${accountName}`;
 }
 
-/** The steps that Settings, the session editor and the offer after a restore share. */
+/** The steps that Settings and the offer after a restore share. */
 export function useCalendarSetup(): CalendarSetup {
   const { calendar, linking } = useServices();
   const settings = useSettings();
   const queryClient = useQueryClient();
-  const executeWrite = useWrite();
   const dialogs = useDialogs();
-  const showToast = useToast();
 
   return {
     async requestAccess() {
@@ -71,16 +63,6 @@ export function useCalendarSetup(): CalendarSetup {
         selectedValue: settings.calendarId ?? '',
       });
       return calendars.find(({ id }) => id === calendarId) ?? null;
-    },
-
-    async turnOnSync(calendarId, includesUpcomingSessions) {
-      const isSaved = await executeWrite((database, now) =>
-        runInTransaction(database, async (transaction) => {
-          await updateSettings(transaction, { calendarSync: true, calendarId });
-          await setUpcomingCalendarSwitches(transaction, includesUpcomingSessions, now);
-        }),
-      );
-      if (isSaved) showToast({ message: 'Calendar sync is on' });
     },
   };
 }
