@@ -22,7 +22,9 @@ const MARGIN_PT = 20 * POINTS_PER_MM;
 const TOLERANCE_PT = 1;
 const SESSION_HEADING = /^Tuesday, \w+ \d+, \d{4}/;
 const LONG_WORD = 'Pneumonoultramicroscopicsilico'.repeat(10);
-const NOTES = Object.values(SAMPLE_NOTES).flat().map((note) => ({ ...note, report: note.report.replace('{name}', 'Lena') }));
+const NOTES = Object.values(SAMPLE_NOTES)
+  .flat()
+  .map((note) => ({ ...note, report: note.report.replace('{name}', 'Lena') }));
 
 function buildRecordedSessions(sessionCount: number) {
   return Array.from({ length: sessionCount }, (_, index) => {
@@ -169,7 +171,9 @@ test('the signature shares its page with content, wherever the content ends', as
 test('a long run of sessions without text starts on the first page', async ({ browser }) => {
   const sessions = Array.from({ length: 40 }, (_, index) => buildReportSession(index));
   const pages = await printReport(browser, buildSessionRecord({ sessions, includesRecords: false }));
-  expect(listBodyLines(pages.slice(0, 1)).filter((line) => SESSION_HEADING.test(line)).length).toBeGreaterThan(10);
+  expect(
+    listBodyLines(pages.slice(0, 1)).filter((line) => SESSION_HEADING.test(line)).length,
+  ).toBeGreaterThan(10);
 });
 
 test('the label of right-to-left text hangs in the right margin', async ({ browser }) => {

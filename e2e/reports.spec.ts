@@ -19,7 +19,9 @@ async function openExport(preview: Preview) {
   await preview.pressButton('Export report');
 }
 
-test('shares a progress report with the typed summary, as the pages that the viewer shows', async ({ preview }) => {
+test('shares a progress report with the typed summary, as the pages that the viewer shows', async ({
+  preview,
+}) => {
   await openExport(preview);
   await preview.pressButton(/^Summary, recipient/);
   await preview.fillField('Summary', 'Sleeps through the night.');
@@ -28,7 +30,11 @@ test('shares a progress report with the typed summary, as the pages that the vie
   const pages = await parsePdfPages(await downloadSharedPdf(preview));
 
   expect(pages.map((page) => listTextLines(page.items))).toEqual([
-    expect.arrayContaining(['Progress report', 'Sleeps through the night.', 'This is a personal working document. Page 1 of 1']),
+    expect.arrayContaining([
+      'Progress report',
+      'Sleeps through the night.',
+      'This is a personal working document. Page 1 of 1',
+    ]),
   ]);
   await expect(preview.getText('Page 1 of 1')).toBeVisible();
 });

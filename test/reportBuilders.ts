@@ -72,5 +72,11 @@ export function buildProgressReport(overrides: Partial<ProgressReport> = {}): Pr
 }
 
 export function buildStatement(overrides: Partial<Statement> = {}): Statement {
-  return { ...IDENTIFICATION, type: 'statement', location: '', attendedSessions: [buildReportSession(0)], ...overrides };
+  return {
+    ...IDENTIFICATION,
+    type: 'statement',
+    location: '',
+    attendedSessions: [buildReportSession(0)],
+    ...overrides,
+  };
 }

@@ -85,7 +85,8 @@ test('profile', async ({ preview }) => {
   await captureState(preview, 'profile-row');
   await preview.pressButton(/^Dr. Sofia Marsh/);
   await captureState(preview, 'profile');
-  for (const label of ['Name', 'Title', 'Registration number', 'Contact', 'Address']) await preview.fillField(label, '');
+  for (const label of ['Name', 'Title', 'Registration number', 'Contact', 'Address'])
+    await preview.fillField(label, '');
   await captureState(preview, 'profile-empty');
   await preview.pressButton('Save');
   await preview.openTab('Patients');
