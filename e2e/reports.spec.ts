@@ -23,7 +23,7 @@ test('shares a progress report with the typed summary, as the pages that the vie
   preview,
 }) => {
   await openExport(preview);
-  await preview.pressButton(/^Summary, recipient/);
+  await preview.pressButton(/^Details/);
   await preview.fillField('Summary', 'Sleeps through the night.');
   await preview.pressButton('Done');
 

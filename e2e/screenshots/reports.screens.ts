@@ -15,7 +15,7 @@ async function openExport(preview: Preview) {
 
 test('report export', async ({ preview }) => {
   await openExport(preview);
-  await preview.pressButton(/^Summary, recipient/);
+  await preview.pressButton(/^Details/);
   await captureState(preview, 'report-text-empty');
   await preview.fillField(
     'Summary',

@@ -25,7 +25,8 @@ tr, .keep-together { break-inside: avoid; }
 
 .letterhead { display: flex; gap: 2rem; align-items: baseline; padding-bottom: 1rem; margin-bottom: 2.6rem; border-bottom: 0.1rem solid var(--accent); }
 .letterhead > * { flex: 1; }
-.letterhead b { font-size: 1.15rem; }
+.letterhead p { line-height: 1.4rem; }
+.letterhead b { font-size: 1.15rem; line-height: 1; }
 
 h1 { font-size: 2.5rem; line-height: 1.2; margin-bottom: 1.4rem; }
 h2 { font-size: 1.5rem; line-height: 1.3; margin-top: 2.4rem; padding-bottom: 0.6rem; }

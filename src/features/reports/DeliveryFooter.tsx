@@ -7,13 +7,13 @@ import { Row } from '../../ui/Layout';
 import { ScreenFooter } from '../../ui/Screen';
 import { useTheme } from '../../ui/theme/ThemeContext';
 import { useSingleFlight } from '../../ui/useSingleFlight';
-import type { Destination } from './useDeliverReport';
+import type { Destination } from '../documents/useDeliverPdf';
 
 /** Without `onDeliver` the buttons are disabled, and the preview above them says why. */
 export function DeliveryFooter({
   onDeliver,
 }: {
-  onDeliver?: (destination: Destination) => Promise<void>;
+  onDeliver?: (destination: Destination) => Promise<unknown>;
 }): ReactNode {
   const { isLargeText } = useTheme();
   const [lastDestination, setLastDestination] = useState<Destination | null>(null);

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { fillField, pickDate, pressButton, pressControl } from '../../../test/actions';
+import { fillField, openTimelineEntry, pickDate, pressButton, pressControl } from '../../../test/actions';
 import { addRecord, parseLocalTime } from '../../../test/builders';
 import { renderApp, restartApp } from '../../../test/renderApp';
 import {
@@ -112,6 +112,16 @@ it('says so when scores are chosen and there are none', async () => {
   await waitForPreview();
 });
 
+it('exports only the session from whose screen it was opened', async () => {
+  const { services } = await renderApp({ seed: seedThreeSessions });
+
+  await openTimelineEntry(1);
+  await pressButton('Export this session');
+
+  const html = await shareAndReadHtml(services);
+  expect(html?.match(/Wednesday, \w+ \d+/g)).toEqual(['Wednesday, March 3']);
+});
+
 it('limits the report to a preset', async () => {
   const { services } = await renderExport();
 
@@ -135,7 +145,7 @@ it('shows "No sessions in range" and nothing to share for empty custom dates', a
 
 it('keeps the summary across a restart', async () => {
   const { services } = await renderExport();
-  await pressButton(/^Summary, recipient/);
+  await pressButton(/^Details/);
   await fillField('Summary', 'Fewer panic attacks.');
   await screen.findByText('Draft saved');
 
@@ -148,7 +158,7 @@ it('keeps the summary across a restart', async () => {
 it('logs the purpose, the recipient and a copy of the PDF', async () => {
   const { services, database, seeded } = await renderExport();
   await pressControl('radio', 'Statement');
-  await pressButton(/^Recipient, purpose/);
+  await pressButton(/^Details/);
   await fillField('Recipient', ' Northwind ');
   await fillField('Purpose', 'Absence from work');
   await pressButton('Done');

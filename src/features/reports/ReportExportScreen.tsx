@@ -1,36 +1,28 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useState, type ReactNode } from 'react';
 import { toCalendarDate } from '../../domain/calendarDate';
-import {
-  AVAILABLE_SECTIONS,
-  DEFAULT_SECTIONS,
-  REPORT_TYPE_LABELS,
-  REPORT_TYPES,
-  type ReportType,
-} from '../../domain/reports/reportOptions';
+import { AVAILABLE_SECTIONS, DEFAULT_SECTIONS, type ReportType } from '../../domain/reports/reportOptions';
 import type { ReportPeriod } from '../../domain/reports/reportPeriod';
 import type { ScreenProps } from '../../navigation/routes/RootRoutes';
 import { useCurrentTime } from '../../services/useCurrentTime';
 import { CardGroup } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { QueryFallback } from '../../ui/QueryFallback';
-import { SegmentedControl } from '../../ui/SegmentedControl';
 import { DeliveryFooter } from './DeliveryFooter';
 import { CustomRangeFields, PeriodRow } from './PeriodRow';
 import { ReportLayout } from './ReportLayout';
 import { ReportNotices } from './ReportNotices';
 import { ReportPreview } from './ReportPreview';
 import { ReportTextRow } from './ReportTextRow';
+import { ReportTypeControl } from './ReportTypeControl';
 import { SectionsRow } from './SectionsRow';
 import { useReportExport } from './useReportExport';
 
-const TYPE_OPTIONS = REPORT_TYPES.map((value) => ({ value, label: REPORT_TYPE_LABELS[value] }));
-
 function describeEmptyPeriod(type: ReportType, period: ReportPeriod): string {
-  if (type === 'statement') return 'A statement lists only sessions marked as done.';
-  return period.kind === 'all'
-    ? 'Mark a session as done, then come back to export it.'
-    : 'Choose other dates above.';
+  if (period.kind === 'all') return 'Mark a session as done, then come back to export it.';
+  return type === 'statement'
+    ? 'A statement lists only sessions marked as done. Choose other dates.'
+    : 'Choose other dates.';
 }
 
 export function ReportExportScreen({ navigation, route }: ScreenProps<'ReportExport'>): ReactNode {
@@ -64,7 +56,7 @@ export function ReportExportScreen({ navigation, route }: ScreenProps<'ReportExp
 
   const panel = (
     <>
-      <SegmentedControl label="Type of report" options={TYPE_OPTIONS} value={type} onChange={setType} />
+      <ReportTypeControl type={type} onChange={setType} />
       <CardGroup>
         <PeriodRow
           period={period}

@@ -11,7 +11,7 @@ import { SPACING } from '../../ui/theme/tokens';
 interface ReportLayoutProps extends PropsWithChildren {
   title: string;
   onBack: () => void;
-  /** Sits above the pages. It scrolls by itself, because the viewer takes the gestures over its own area. */
+  /** Sits above the pages. */
   panel: ReactNode;
   footer: ReactNode;
 }
@@ -29,29 +29,24 @@ export function ReportLayout({ title, onBack, panel, footer, children }: ReportL
   return (
     <Screen>
       <Header title={title} onBack={onBack} action={sizeButton} />
-      <Column isFlexible>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         {!isEnlarged && (
-          <ScrollView
-            alwaysBounceVertical={false}
-            style={styles.panel}
-            contentContainerStyle={styles.panelContent}
-          >
+          <Column gap="sm" style={styles.panel}>
             {panel}
-          </ScrollView>
+          </Column>
         )}
-        <Column isFlexible>{children}</Column>
-      </Column>
+        <Column isFlexible style={styles.pages}>
+          {children}
+        </Column>
+      </ScrollView>
       {footer}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 0, maxHeight: '62%' },
-  panelContent: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.sm,
-  },
+  content: { flexGrow: 1 },
+  panel: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  // The screen scrolls only when less than this is left, on a small phone or with large text.
+  pages: { minHeight: 300 },
 });

@@ -3,16 +3,13 @@ import type { ReactNode } from 'react';
 import { getReportText } from '../../database/reports';
 import type { ReportType } from '../../domain/reports/reportOptions';
 import type { ReportText } from '../../domain/reports/reportText';
-import { ListRow } from '../../ui/ListRow';
 import { useDatabaseQuery } from '../storage/useDatabaseQuery';
+import { OptionRow } from './OptionRow';
 
-function describeText(
-  type: ReportType,
-  { recipient, purpose, summary, recommendations }: ReportText,
-): string {
-  if (type !== 'progress') return recipient || purpose || 'Add';
+function describeText(type: ReportType, { recipient, purpose, summary }: ReportText): string {
+  if (type === 'progress' && summary === '') return 'Write a summary';
   if (recipient !== '') return `For ${recipient}`;
-  return summary || recommendations ? 'Edit' : 'Write';
+  return purpose || 'Add recipient, purpose';
 }
 
 export function ReportTextRow({ patientId, type }: { patientId: string; type: ReportType }): ReactNode {
@@ -21,9 +18,9 @@ export function ReportTextRow({ patientId, type }: { patientId: string; type: Re
     getReportText(database, patientId, type),
   );
   return (
-    <ListRow
-      title={type === 'progress' ? 'Summary, recipient' : 'Recipient, purpose'}
-      value={text && describeText(type, text)}
+    <OptionRow
+      title="Details"
+      value={text ? describeText(type, text) : ''}
       onPress={() => navigation.navigate('ReportText', { patientId, type })}
     />
   );

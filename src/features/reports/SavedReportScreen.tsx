@@ -11,11 +11,11 @@ import { useToast } from '../../ui/overlay/ToastProvider';
 import { useDialogs } from '../../ui/overlay/useDialogs';
 import { QueryFallbackScreen } from '../../ui/QueryFallback';
 import { PdfViewer } from '../documents/PdfViewer';
+import { useDeliverPdf } from '../documents/useDeliverPdf';
 import { useDatabaseQuery } from '../storage/useDatabaseQuery';
 import { useWrite } from '../storage/useWrite';
 import { DeliveryFooter } from './DeliveryFooter';
 import { ReportLayout } from './ReportLayout';
-import { useDeliverReport } from './useDeliverReport';
 
 function SavedReport({ savedExport }: { savedExport: SavedExport }): ReactNode {
   const navigation = useNavigation();
@@ -23,7 +23,7 @@ function SavedReport({ savedExport }: { savedExport: SavedExport }): ReactNode {
   const dialogs = useDialogs();
   const showToast = useToast();
   const executeWrite = useWrite();
-  const deliverReport = useDeliverReport();
+  const deliverPdf = useDeliverPdf();
   // The copy never changes, but every reload returns a new array, for which the viewer would start again.
   const [bytes] = useState(savedExport.bytes);
   const { log } = savedExport;
@@ -56,8 +56,8 @@ function SavedReport({ savedExport }: { savedExport: SavedExport }): ReactNode {
         title={`Exported ${exportDate}, ${formatter.formatTime(log.createdAt)}`}
         subtitle={`Covers ${formatDateRange(dateRange, formatter, 'medium')}`}
       />
-      {log.recipient !== '' && <ListRow title="Recipient" value={log.recipient} />}
-      {log.purpose !== '' && <ListRow title="Purpose" value={log.purpose} />}
+      {log.recipient !== '' && <ListRow title={log.recipient} subtitle="Recipient" />}
+      {log.purpose !== '' && <ListRow title={log.purpose} subtitle="Purpose" />}
       <ListRow title="Delete this copy" titleColor="danger" trailing={null} onPress={deleteCopy} />
     </CardGroup>
   );
@@ -66,7 +66,9 @@ function SavedReport({ savedExport }: { savedExport: SavedExport }): ReactNode {
       title={title}
       onBack={navigation.goBack}
       panel={panel}
-      footer={<DeliveryFooter onDeliver={(destination) => deliverReport(savedExport, destination)} />}
+      footer={
+        <DeliveryFooter onDeliver={(destination) => deliverPdf(destination, log.fileName, () => bytes)} />
+      }
     >
       <PdfViewer bytes={bytes} label="Copy of the report" />
     </ReportLayout>

@@ -2,10 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { AVAILABLE_SECTIONS, type ReportSection, type ReportType } from '../../domain/reports/reportOptions';
 import { Button } from '../../ui/Button';
 import { CardGroup } from '../../ui/Card';
-import { ListRow } from '../../ui/ListRow';
 import { useOverlay } from '../../ui/overlay/OverlayProvider';
 import { Sheet } from '../../ui/overlay/Sheet';
 import { SwitchRow } from '../../ui/Switch';
+import { OptionRow } from './OptionRow';
 
 const SECTION_TEXTS: Record<ReportSection, { label: string; description: string }> = {
   attendance: { label: 'Attendance', description: 'Sessions held, missed and cancelled' },
@@ -65,7 +65,7 @@ function describeSections(sections: readonly ReportSection[]): string {
 export function SectionsRow(props: SectionsProps): ReactNode {
   const presentOverlay = useOverlay();
   return (
-    <ListRow
+    <OptionRow
       title="Sections"
       value={describeSections(props.sections)}
       onPress={() => presentOverlay((close) => <SectionsSheet {...props} onClose={() => close(null)} />)}

@@ -9,9 +9,10 @@ import type { Report } from '../../domain/reports/report';
 import type { ReportOptions } from '../../domain/reports/reportOptions';
 import { useServices } from '../../services/ServicesContext';
 import { useFormatter } from '../../ui/FormatterProvider';
+import type { Destination } from '../documents/useDeliverPdf';
 import { useSettings } from '../storage/StorageContext';
 import { useDatabaseQuery } from '../storage/useDatabaseQuery';
-import { useDeliverReport, type Destination } from './useDeliverReport';
+import { useDeliverReport } from './useDeliverReport';
 import { useReportPdf, type ReportPdfState } from './useReportPdf';
 
 interface ReportExport {
