@@ -127,7 +127,7 @@ module.exports = defineConfig([
             restrictLayer('ui', ['domain', 'services']),
             restrictLayer('device', ['domain', 'services', 'ui']),
             restrictLayer('features', ['domain', 'services', 'ui', 'database', 'navigation/routes']),
-            restrictLayer('navigation', ['ui', 'features']),
+            restrictLayer('navigation', ['domain', 'ui', 'features']),
           ],
         },
       ],
