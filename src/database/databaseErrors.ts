@@ -17,7 +17,7 @@ export function isCorruptionError(error: unknown): boolean {
 
 /** True when copied rows do not fit the schema that receives them. */
 export function isSchemaMismatchError(error: unknown): boolean {
-  return /constraint failed|datatype mismatch|no such (table|column)/i.test(String(error));
+  return /constraint failed|datatype mismatch|malformed JSON|no such (table|column)/i.test(String(error));
 }
 
 export function isNoTransactionError(error: unknown): boolean {

@@ -35,7 +35,7 @@ export async function seedEveryTable(database: Database) {
     .execute();
   await database
     .updateTable('sessions')
-    .set({ seriesId: 'series-1', calendarEventId: 'event-1', calendarEventState: 'synced' })
+    .set({ seriesId: 'series-1', calendarEventId: 'event-1', calendarEventState: '{}' })
     .execute();
   await database.insertInto('orphaned_calendar_events').values({ calendarEventId: 'event-2' }).execute();
   await database

@@ -1,12 +1,13 @@
 import { sql } from 'kysely';
 import { runInTransaction, type Database } from '../Database';
-import { assertRowCounts, countRows, listColumns, listTableNames, type RowCounts } from './tableCatalog';
+import { assertRowCounts, countRows, listColumnNames, listTableNames, type RowCounts } from './tableCatalog';
 
-/** Holds the hot index pages of a ten-year practice. Every other page is written once. */
-const PAGE_CACHE_KIB = 8_192;
+/** Each source page is read once or twice in a row, so a larger cache gains nothing. */
+const SOURCE_PAGE_CACHE_KIB = 2_048;
 // A batch bounds the time between progress reports, and one PDF can be 20 MB.
 const BATCH_ROW_COUNT = 500;
-const BLOB_BATCH_ROW_COUNT = 10;
+const FILE_BATCH_ROW_COUNT = 10;
+const FILE_COLUMN_NAME = 'bytes';
 
 async function countUsedPages(database: Database, schemaName: string): Promise<number> {
   const schema = sql.id(schemaName);
@@ -16,12 +17,12 @@ async function countUsedPages(database: Database, schemaName: string): Promise<n
 }
 
 async function copyTable(database: Database, tableName: string, onBatch: () => Promise<void>): Promise<void> {
-  const columns = await listColumns(database, tableName);
-  const batchRowCount = columns.some(({ type }) => type === 'BLOB') ? BLOB_BATCH_ROW_COUNT : BATCH_ROW_COUNT;
+  const columnNames = await listColumnNames(database, tableName);
+  const batchRowCount = columnNames.includes(FILE_COLUMN_NAME) ? FILE_BATCH_ROW_COUNT : BATCH_ROW_COUNT;
   const sourceTable = sql.id('source', tableName);
-  const targetColumns = sql.join(columns.map(({ name }) => sql.id(name)));
+  const targetColumns = sql.join(columnNames.map((name) => sql.id(name)));
   // SQLite reads an unqualified quoted name that matches no column as a string literal.
-  const sourceColumns = sql.join(columns.map(({ name }) => sql.id(tableName, name)));
+  const sourceColumns = sql.join(columnNames.map((name) => sql.id(tableName, name)));
 
   let lastRowId = Number.MIN_SAFE_INTEGER;
   for (;;) {
@@ -51,10 +52,10 @@ export async function copyTables(
   source: { filePath: string; key: string },
   onProgress: (fraction: number) => void,
 ): Promise<RowCounts> {
-  await sql`PRAGMA cache_size = ${sql.lit(-PAGE_CACHE_KIB)}`.execute(target);
   // Tables are copied in name order, so a child row can precede its parent.
   await sql`PRAGMA foreign_keys = OFF`.execute(target);
   await sql`ATTACH DATABASE ${source.filePath} AS source KEY ${source.key}`.execute(target);
+  await sql`PRAGMA source.cache_size = ${sql.lit(-SOURCE_PAGE_CACHE_KIB)}`.execute(target);
   const rowCounts = await runInTransaction(target, async (transaction) => {
     const sourceRowCounts = await countRows(transaction, 'source');
     const sourcePageCount = await countUsedPages(transaction, 'source');

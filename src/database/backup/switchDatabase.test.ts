@@ -150,7 +150,7 @@ describe('the AI key', () => {
   }
 
   it.each<[string, Partial<Settings>, string | null]>([
-    ['is kept for another model', { aiModel: 'other' }, 'secret'],
+    ['is kept for another path on the host', { aiBaseUrl: 'https://ai.example/v2' }, 'secret'],
     ['is deleted for another host', { aiBaseUrl: 'https://other.example/v1' }, null],
     ['is deleted for another provider', { aiProvider: 'gemini' }, null],
   ])('%s', async (_name, changes, expectedKey) => {

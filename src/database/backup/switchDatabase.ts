@@ -1,4 +1,5 @@
 import type { Settings } from '../../domain/settings';
+import { findHost } from '../../domain/structuring/aiConnection';
 import type { SqliteService } from '../../services/SqliteService';
 import { listDatabaseFileNames } from '../databaseFiles';
 import {
@@ -30,7 +31,7 @@ async function readSummary(sqlite: SqliteService, file: DatabaseFile): Promise<D
 }
 
 function hasSameAiEndpoint(first: Settings, second: Settings): boolean {
-  return first.aiProvider === second.aiProvider && first.aiBaseUrl === second.aiBaseUrl;
+  return first.aiProvider === second.aiProvider && findHost(first.aiBaseUrl) === findHost(second.aiBaseUrl);
 }
 
 /** Describes a file that is about to be out of use. Returns nothing for an empty database. */

@@ -12,14 +12,11 @@ export async function listTableNames(database: Database): Promise<string[]> {
   return rows.map((row) => row.name);
 }
 
-export async function listColumns(
-  database: Database,
-  tableName: string,
-): Promise<{ name: string; type: string }[]> {
-  const { rows } = await sql<{ name: string; type: string }>`
-    SELECT name, type FROM pragma_table_info(${tableName}, 'main')
+export async function listColumnNames(database: Database, tableName: string): Promise<string[]> {
+  const { rows } = await sql<{ name: string }>`
+    SELECT name FROM pragma_table_info(${tableName}, 'main')
   `.execute(database);
-  return rows;
+  return rows.map((row) => row.name);
 }
 
 /** Counts, in `schemaName`, the rows of each table that the main schema has. */

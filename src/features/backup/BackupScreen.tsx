@@ -4,7 +4,6 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../navigation/routes/RootRoutes';
-import { useCurrentTime } from '../../services/useCurrentTime';
 import { Button } from '../../ui/Button';
 import { CardGroup } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
@@ -21,7 +20,6 @@ import { ReplacedDataSection } from './ReplacedDataSection';
 function BackupStatusSummary(): ReactNode {
   const { lastBackupAt, firstChangeSinceBackupAt } = useSettings();
   const formatter = useFormatter();
-  const now = useCurrentTime();
   if (lastBackupAt === null) {
     return (
       <EmptyState
@@ -29,21 +27,20 @@ function BackupStatusSummary(): ReactNode {
         icon={ShieldAlert}
         tone="warning"
         title="No backup yet"
-        message="Your records exist only on this phone. A backup keeps them safe if it’s lost or replaced."
+        message="Your records exist only on this phone. Back them up in case it’s lost."
       />
     );
   }
   const lastBackupText = `Last backup: ${formatDateTime(formatter, lastBackupAt)}.`;
   if (firstChangeSinceBackupAt === null)
     return <EmptyState isInline icon={ShieldCheck} title="Up to date" message={lastBackupText} />;
-  const firstChangeText = formatter.formatRelativeDate(firstChangeSinceBackupAt, now);
   return (
     <EmptyState
       isInline
       icon={HardDriveDownload}
       tone="info"
       title="Changes to back up"
-      message={`${lastBackupText} What you changed from ${firstChangeText} on is only on this phone.`}
+      message={`${lastBackupText} Changes since then are only on this phone.`}
     />
   );
 }

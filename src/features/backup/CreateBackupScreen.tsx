@@ -14,7 +14,7 @@ import { TaskProgressScreen } from './TaskProgressScreen';
 import { useCreateBackup } from './useCreateBackup';
 
 export function CreateBackupScreen({ navigation }: ScreenProps<'CreateBackup'>): ReactNode {
-  const { step, progress, isSaving, startBackup, cancelTask, saveBackup } = useCreateBackup();
+  const { step, progress, isSaving, startBackup, cancelTask, clearError, saveBackup } = useCreateBackup();
   // Not a draft form: a passphrase is never stored.
   const [values, setValues] = useState<PassphraseValues>({ passphrase: '', confirmation: '' });
 
@@ -34,7 +34,10 @@ export function CreateBackupScreen({ navigation }: ScreenProps<'CreateBackup'>):
       <NewPassphraseForm
         values={values}
         errorMessage={step.errorMessage}
-        onChange={setValues}
+        onChange={(nextValues) => {
+          clearError();
+          setValues(nextValues);
+        }}
         onSubmit={() => startBackup(values.passphrase)}
         onClose={navigation.goBack}
       />

@@ -57,6 +57,11 @@ export function NewPassphraseForm(props: NewPassphraseFormProps): ReactNode {
       }
     >
       <Footnote>Choose a passphrase to encrypt the file. You’ll need it to restore.</Footnote>
+      <Banner
+        tone="warning"
+        icon={TriangleAlert}
+        message="A forgotten passphrase can’t be recovered, and the backup won’t open without it. Keep it somewhere other than this phone."
+      />
       <PassphraseField
         ref={passphraseRef}
         label="Passphrase"
@@ -76,11 +81,6 @@ export function NewPassphraseForm(props: NewPassphraseFormProps): ReactNode {
         onChangeText={(confirmation) => changeValues({ confirmation })}
         returnKeyType="done"
         onSubmitEditing={submitForm}
-      />
-      <Banner
-        tone="warning"
-        icon={TriangleAlert}
-        message="A forgotten passphrase can’t be recovered, and the backup won’t open without it. Keep it somewhere other than this phone."
       />
     </ScrollScreen>
   );

@@ -16,7 +16,7 @@ import {
   restoreBackup,
   seedPatient,
 } from '../../../test/backup/backupSupport';
-import { PDF_BYTES } from '../../../test/backup/seedEveryTable';
+import { PDF_BYTES, seedEveryTable } from '../../../test/backup/seedEveryTable';
 import { addPatient, addSession } from '../../../test/builders';
 import { launchApp, renderApp } from '../../../test/renderApp';
 import { listReplacedData } from '../../database/backup/replacedData';
@@ -80,6 +80,25 @@ it('restores from the recovery screen and keeps the unreadable file', async () =
 
   expect(await screen.findByText('Helena Duarte')).toBeOnTheScreen();
   expect(listFiles(services)).toContain(unreadableFileName);
+});
+
+it('starts no restore while the key is only unavailable', async () => {
+  const services = await createInstall(seedPatient('Current Patient'));
+  services.secureStore.isLocked = true;
+  launchApp(services);
+
+  await pressButton('Restore a backup');
+
+  expect(await screen.findByText('Restart the phone first')).toBeOnTheScreen();
+});
+
+it('offers to add sessions to the calendar when the backup had sync on', async () => {
+  const { services } = await renderRestoreScreen();
+  await submitBackupFile(services, await createBackupBytes(seedEveryTable));
+
+  await confirmRestore();
+
+  expect(await screen.findByText('Add sessions to your calendar?')).toBeOnTheScreen();
 });
 
 it('shows the date and counts before replacing anything', async () => {

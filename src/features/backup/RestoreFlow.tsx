@@ -21,8 +21,16 @@ interface RestoreFlowProps extends PropsWithChildren {
 
 /** Needs neither a navigator nor an open database. `children` appear on the first step. */
 export function RestoreFlow({ currentRowCounts, onClose, children }: RestoreFlowProps): ReactNode {
-  const { step, progress, isPickingFile, pickBackupFile, openBackup, cancelTask, applyRestore } =
-    useRestore();
+  const {
+    step,
+    progress,
+    isPickingFile,
+    pickBackupFile,
+    openBackup,
+    cancelTask,
+    clearFailure,
+    applyRestore,
+  } = useRestore();
   const [passphrase, setPassphrase] = useState('');
 
   if (progress) {
@@ -49,11 +57,13 @@ export function RestoreFlow({ currentRowCounts, onClose, children }: RestoreFlow
   if (step.name === 'passphrase') {
     return (
       <RestorePassphraseForm
-        key={step.backup.scratchFileName}
         displayName={step.backup.displayName}
         passphrase={passphrase}
         failure={step.failure}
-        onChange={setPassphrase}
+        onChange={(text) => {
+          clearFailure();
+          setPassphrase(text);
+        }}
         onChangeFile={() => pickBackupFile()}
         onSubmit={() => openBackup(step.backup, passphrase)}
         onClose={onClose}

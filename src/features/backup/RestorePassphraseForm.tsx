@@ -25,10 +25,10 @@ export function RestorePassphraseForm(props: RestorePassphraseFormProps): ReactN
   const { displayName, passphrase, failure, onChange, onChangeFile, onSubmit, onClose } = props;
   const failureMessage = failure && RESTORE_FAILURE_MESSAGES[failure];
   const isPassphraseWrong = failure === 'wrongPassphrase';
-  const [fieldError, setFieldError] = useState(isPassphraseWrong ? failureMessage : undefined);
+  const [missingError, setMissingError] = useState<string>();
 
   function submitForm(): void {
-    if (passphrase === '') setFieldError('Enter the backup’s passphrase.');
+    if (passphrase === '') setMissingError('Enter the backup’s passphrase.');
     else onSubmit();
   }
 
@@ -53,10 +53,10 @@ export function RestorePassphraseForm(props: RestorePassphraseFormProps): ReactN
       <PassphraseField
         label="Passphrase"
         hint="The one you chose when you made this backup."
-        error={fieldError}
+        error={isPassphraseWrong ? failureMessage : missingError}
         value={passphrase}
         onChangeText={(text) => {
-          setFieldError(undefined);
+          setMissingError(undefined);
           onChange(text);
         }}
         returnKeyType="done"

@@ -57,7 +57,7 @@ export function RestoreReview({
         isInline
         icon={ShieldCheck}
         title={`Backup of ${formatter.formatDate(staged.createdAt, 'medium')}`}
-        message={`Made at ${formatter.formatTime(staged.createdAt)}. The file is complete and intact.`}
+        message={`Made at ${formatter.formatTime(staged.createdAt)}. The file is intact.`}
       />
       <BackupContents
         rowCounts={staged.rowCounts}

@@ -26,6 +26,7 @@ interface CreateBackupFlow {
   isSaving: boolean;
   startBackup(passphrase: string): Promise<void>;
   cancelTask(): void;
+  clearError(): void;
   saveBackup(file: BackupFile): Promise<void>;
 }
 
@@ -86,8 +87,12 @@ export function useCreateBackup(): CreateBackupFlow {
     }
   }
 
-  const [startBackup] = useSingleFlight(async (passphrase: string) => {
+  function clearError(): void {
     setStep({ name: 'passphrase' });
+  }
+
+  const [startBackup] = useSingleFlight(async (passphrase: string) => {
+    clearError();
     const result = await services.authentication.authenticate('Back up your records');
     if (result === 'succeeded') await prepareBackup(passphrase);
     else
@@ -97,5 +102,5 @@ export function useCreateBackup(): CreateBackupFlow {
       });
   });
 
-  return { step, progress, isSaving, startBackup, cancelTask, saveBackup };
+  return { step, progress, isSaving, startBackup, cancelTask, clearError, saveBackup };
 }

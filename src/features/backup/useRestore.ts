@@ -31,6 +31,7 @@ interface RestoreFlowState {
   pickBackupFile(): Promise<void>;
   openBackup(backup: ImportedBackup, passphrase: string): Promise<void>;
   cancelTask(): void;
+  clearFailure(): void;
   applyRestore(staged: StagedRestore): Promise<void>;
 }
 
@@ -81,5 +82,18 @@ export function useRestore(): RestoreFlowState {
     });
   });
 
-  return { step, progress, isPickingFile, pickBackupFile, openBackup, cancelTask, applyRestore };
+  function clearFailure(): void {
+    if (step.name === 'passphrase' && step.failure) setStep({ ...step, failure: undefined });
+  }
+
+  return {
+    step,
+    progress,
+    isPickingFile,
+    pickBackupFile,
+    openBackup,
+    cancelTask,
+    clearFailure,
+    applyRestore,
+  };
 }

@@ -11,6 +11,7 @@ import { useDialogs } from '../../ui/overlay/useDialogs';
 import { useOfferToDiscardReplacedData } from '../backup/useOfferToDiscardReplacedData';
 import { useOfferToCancelFutureSessions } from '../sessions/useOfferToCancelFutureSessions';
 import { useDatabase } from '../storage/StorageContext';
+import { useRead } from '../storage/useRead';
 import { useWrite } from '../storage/useWrite';
 
 type DeleteOutcome = 'deleted' | 'archived' | 'cancelled';
@@ -33,6 +34,7 @@ function createDeleteTitle(
 /** Runs the confirmation that fits what would be lost, then deletes or archives. */
 export function useDeletePatient(): (patient: Patient) => Promise<DeleteOutcome> {
   const database = useDatabase();
+  const executeRead = useRead();
   const executeWrite = useWrite();
   const dialogs = useDialogs();
   const showToast = useToast();
@@ -40,7 +42,8 @@ export function useDeletePatient(): (patient: Patient) => Promise<DeleteOutcome>
   const offerToDiscardReplacedData = useOfferToDiscardReplacedData();
 
   async function askForDecision(patient: Patient): Promise<'delete' | 'archive' | null> {
-    const counts = await countPatientContent(database, patient.id);
+    const counts = await executeRead(() => countPatientContent(database, patient.id));
+    if (counts === null) return null;
     const title = createDeleteTitle(patient.fullName, counts);
     const confirmation = { title, message: 'This can’t be undone.', confirmLabel: 'Delete' };
     if (counts.sessionCount === 0) {

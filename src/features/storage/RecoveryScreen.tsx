@@ -4,6 +4,7 @@ import type { StorageFailure } from '../../database/openStorage';
 import { useBackButton } from '../../services/useBackButton';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { useDialogs } from '../../ui/overlay/useDialogs';
 import { Screen, ScreenFooter } from '../../ui/Screen';
 import { ReplacedDataSection } from '../backup/ReplacedDataSection';
 import { RestoreFlow } from '../backup/RestoreFlow';
@@ -47,8 +48,19 @@ function StandaloneRestoreFlow({ onClose }: { onClose: () => void }): ReactNode 
 export function RecoveryScreen({ failure }: { failure: StorageFailure }): ReactNode {
   const { reopenStorage } = useStorage();
   const eraseAllData = useEraseAllData();
+  const dialogs = useDialogs();
   const [isRestoring, setIsRestoring] = useState(false);
   if (isRestoring) return <StandaloneRestoreFlow onClose={() => setIsRestoring(false)} />;
+
+  async function startRestore(): Promise<void> {
+    // A restore would overwrite the secure-store item, and with it a key that may only be locked.
+    if (failure !== 'keyUnavailable') return setIsRestoring(true);
+    await dialogs.showMessage({
+      title: 'Restart the phone first',
+      message:
+        'Your records may still be fine, and a restore needs the phone’s key storage too. If they still don’t open after a restart, erase all data, then restore your backup.',
+    });
+  }
 
   const { title, message } = FAILURE_TEXTS[failure];
   return (
@@ -61,7 +73,7 @@ export function RecoveryScreen({ failure }: { failure: StorageFailure }): ReactN
       />
       <ScreenFooter>
         <Button label="Retry" onPress={() => reopenStorage()} />
-        <Button label="Restore a backup" variant="secondary" onPress={() => setIsRestoring(true)} />
+        <Button label="Restore a backup" variant="secondary" onPress={startRestore} />
         <Button label="Erase all data" variant="plainDanger" onPress={eraseAllData} />
       </ScreenFooter>
     </Screen>
