@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../domain/text';
-import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
 import { CardSegment } from '../../ui/Card';
 import { useFormatter } from '../../ui/FormatterProvider';
@@ -24,7 +23,6 @@ export function UnpaidPatientRow({ item, onMarkPaid }: UnpaidRowProps<'patient'>
     <View style={styles.patient}>
       <CardSegment isFirst isLast={false}>
         <ListRow
-          leading={<Avatar name={fullName} />}
           title={fullName}
           isEmphasized
           subtitle={`${formatMoney(totalCents)} · ${formatCount(sessionCount, 'session')}`}
