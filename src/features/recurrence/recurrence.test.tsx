@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import {
   fillField,
   openNewSession,
@@ -9,10 +9,12 @@ import {
   pressControl,
 } from '../../../test/actions';
 import { addPatient, addSession, parseLocalTime } from '../../../test/builders';
+import { renderAppWithSync, waitForEventCount } from '../../../test/calendarSupport';
 import { renderApp, restartApp } from '../../../test/renderApp';
 import {
   addSeries,
   editSession,
+  formatLocalTime,
   listSessions,
   listStartTimes,
   listStatuses,
@@ -148,6 +150,28 @@ describe('an occurrence', () => {
 
     expect(await listSessions(database)).toHaveLength(16);
   });
+});
+
+it('removes only the calendar event of week 3 when that session is cancelled', async () => {
+  const { services } = await renderAppWithSync([]);
+  await beginSeries('Weekly');
+  await fillField('Number of sessions', '4');
+  await pressButton('Save');
+  await waitForEventCount(services, 4);
+  await pressButton('Show 3 later sessions');
+  await userEvent.press(await screen.findByText('30'));
+  await screen.findByRole('button', { name: 'Date, Tue, Mar 30' });
+
+  await pressControl('radio', 'Cancelled');
+  await pressButton('Save');
+  await pressButton('This session');
+  await waitForEventCount(services, 3);
+
+  expect(services.calendar.events.map((event) => formatLocalTime(event.startsAt))).toEqual([
+    '2027-03-16T12:00',
+    '2027-03-23T12:00',
+    '2027-04-06T12:00',
+  ]);
 });
 
 describe('archiving a patient', () => {
