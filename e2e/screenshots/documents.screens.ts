@@ -89,7 +89,7 @@ test('importing several files', async ({ preview }) => {
   await preview.getControl('button', 'Save anyway').waitFor();
   await captureState(preview, 'document-import-duplicate');
   await preview.pressButton('Skip');
-  await preview.getText('No text found').waitFor();
+  await preview.getText('Page 1 of 1').waitFor();
   await captureState(preview, 'document-import-scan');
   await preview.pressButton('Save');
   await captureState(preview, 'document-import-summary');

@@ -23,6 +23,7 @@ export function PdfWebView({ ref, label, onMessage, onCrash }: PdfWebViewProps):
       onContentProcessDidTerminate={onCrash}
       onRenderProcessGone={onCrash}
       incognito
+      nestedScrollEnabled
       allowsLinkPreview={false}
       setSupportMultipleWindows={false}
       decelerationRate={0.998}

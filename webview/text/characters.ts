@@ -18,12 +18,18 @@ const COMBINING_MARKS: Record<string, string> = {
   '˛': '\u0328',
 };
 
-// Kangxi radicals, ligatures and Arabic letter shapes. NFKC on all text would also turn "1º" into "1o".
-const PRESENTATION_FORMS = /[\u2F00-\u2FD5\uFB00-\uFDFF\uFE70-\uFEFC]+/g;
+// Kangxi radicals, ligatures, vertical punctuation and Arabic letter shapes. NFKC on all text would also turn "1º" into "1o".
+const PRESENTATION_FORMS = /[\u2F00-\u2FD5\uFB00-\uFDFF\uFE10-\uFE19\uFE30-\uFE48\uFE70-\uFEFC]+/g;
 const CONTROL_CHARACTERS = /[\0-\x08\x0B-\x1F\x7F-\x9F\u00AD\uFEFF]/g;
 // Word writes the bullets of the Symbol and Wingdings fonts as private-use characters.
 const PRIVATE_USE_BULLETS = /[\uF0A7\uF0B7\uF0D8]/g;
+const UNSPACED_CHARACTER = /^[\u2E80-\u9FFF\uF900-\uFAFF\uFE10-\uFE48\uFF00-\uFFEF]$/;
 const MIN_ACCENT_OVERLAP_EM = 0.1;
+
+/** True for one character of Chinese or Japanese, which are written without spaces. */
+export function isUnspacedCharacter(text: string): boolean {
+  return UNSPACED_CHARACTER.test(text);
+}
 
 export function normalizeCharacters(text: string): string {
   return text

@@ -128,6 +128,21 @@ describe('line ends', () => {
     expect(composePageText(buildColumn(lines), [])).toBe(expectedText);
   });
 
+  it('continues a sentence at the top of the next column', () => {
+    const items = [
+      ...buildColumn(['Week 1', 'She reports that her sleep has been']),
+      ...buildColumn(['better.'], 200),
+    ];
+
+    expect(composePageText(items, [])).toBe('Week 1\nShe reports that her sleep has been better.');
+  });
+
+  it('reads vertical Japanese that is drawn one character at a time', () => {
+    const items = [...buildColumn(['不', '安'], 8), ...buildColumn(['仕', '事'], 0)];
+
+    expect(composePageText(items, [])).toBe('不安\n\n仕事');
+  });
+
   it('joins wrapped Japanese without a space', () => {
     const items = [buildItem('眠れな', 0, 700, { width: 300 }), buildItem('い', 0, 688)];
 
@@ -141,6 +156,8 @@ describe('characters', () => {
     ['1º m²', '1º m²'],
     ['a\u0000b', 'ab'],
     ['it´s', 'it´s'],
+    ['R E P O R T', 'REPORT'],
+    ['חרדה )קלה(', 'חרדה (קלה)'],
   ])('reads %j as %j', (text, expectedText) => {
     expect(composePageText([buildItem(text, 0, 700)], [])).toBe(expectedText);
   });

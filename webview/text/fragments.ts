@@ -17,6 +17,8 @@ export interface Fragment {
 const ANGLE_STEP_DEGREES = 15;
 // A smaller size is the unit of a bitmap font, not the height of its letters.
 const MIN_FONT_SIZE = 1.5;
+// pdf.js reads the wide tracking of a heading as spaces.
+const LETTER_SPACED_WORD = /^(?:[\p{Lu}\p{Ll}] ){3,}[\p{Lu}\p{Ll}] ?[.:]?$/u;
 
 /** Converts a point of the page to the reading coordinates of text at `angleDegrees`. */
 export function rotatePoint(pageX: number, pageY: number, angleDegrees: number): { x: number; y: number } {
@@ -49,7 +51,7 @@ export function createFragments(items: readonly TextItem[]): Map<number, Fragmen
     const fragments = fragmentsByAngle.get(angleDegrees) ?? [];
     fragmentsByAngle.set(angleDegrees, fragments);
     fragments.push({
-      text,
+      text: LETTER_SPACED_WORD.test(text) ? text.replaceAll(' ', '') : text,
       left: x,
       right: x + length,
       baseline: y,

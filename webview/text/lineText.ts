@@ -31,7 +31,9 @@ function reverseRuns(fragments: readonly Fragment[], isInRun: (text: string) => 
 /** pdf.js has already put the characters inside each fragment in logical order. */
 function sortForReading({ fragments }: Line): Fragment[] {
   const leftToRight = [...fragments].sort((first, second) => first.left - second.left);
-  return isRightToLeft(fragments.map(({ text }) => text).join(''))
+  const lineText = fragments.map(({ text }) => text).join('');
+  if (lineText.search(RIGHT_TO_LEFT_LETTERS) === -1) return leftToRight;
+  return isRightToLeft(lineText)
     ? reverseRuns(leftToRight.reverse(), isLeftToRight)
     : reverseRuns(leftToRight, isRightToLeft);
 }
@@ -44,12 +46,19 @@ function needsSpace(previous: Fragment, next: Fragment): boolean {
   return gapEm > MIN_SPACE_WIDTH_EM || gapEm < -1;
 }
 
+/** Some programs store the mirrored brackets that right-to-left text shows, so that a pair reads ")…(". */
+function restoreBrackets(text: string): string {
+  if (!/^[^()]*\)[^()]*\(/.test(text) || !isRightToLeft(text)) return text;
+  return text.replace(/[()]/g, (bracket) => (bracket === '(' ? ')' : '('));
+}
+
 export function getLineText(line: Line): string {
   const fragments = line.fragments.length === 1 ? line.fragments : sortForReading(line);
-  return fragments
+  const text = fragments
     .map((fragment, index) => {
       const previous = fragments[index - 1];
       return previous && needsSpace(previous, fragment) ? ` ${fragment.text}` : fragment.text;
     })
     .join('');
+  return restoreBrackets(text);
 }

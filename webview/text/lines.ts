@@ -1,4 +1,4 @@
-import { attachAccent } from './characters';
+import { attachAccent, isUnspacedCharacter } from './characters';
 import type { Fragment } from './fragments';
 
 export interface Line {
@@ -76,7 +76,9 @@ function areParts(first: Line, second: Line): boolean {
 export function createLines(fragments: readonly Fragment[]): Line[] {
   const lines: Line[] = [];
   for (const part of groupConsecutiveFragments(fragments)) {
-    const line = lines.find((candidate) => areParts(candidate, part));
+    // Vertical writing can be drawn one character at a time, beside the characters of the next column.
+    const isStacked = part.fragments.length === 1 && isUnspacedCharacter(part.fragments[0]?.text ?? '');
+    const line = isStacked ? undefined : lines.find((candidate) => areParts(candidate, part));
     if (line) part.fragments.forEach((fragment) => addFragment(line, fragment));
     else lines.push(part);
   }

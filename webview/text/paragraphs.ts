@@ -1,3 +1,4 @@
+import { isUnspacedCharacter } from './characters';
 import { getHorizontalGap, type Line } from './lines';
 import { getLineText } from './lineText';
 import type { Block } from './readingOrder';
@@ -17,7 +18,6 @@ interface PlacedLine extends Line {
 const LINE_END_HYPHEN = /\p{L}[-\u2010\u00AD]$/u;
 const LOWER_CASE_START = /^\p{Ll}/u;
 const LIST_MARKER = /^(?:[•◦▪●○■☑*–—\uF000-\uF0FF-]|\(?(?:\d{1,2}|\p{L})[.)]\s)/u;
-const UNSPACED_SCRIPT = /[\u2E80-\u9FFF\uF900-\uFAFF\uFF00-\uFFEF]/;
 const MIN_WRAPPED_WIDTH_EM = 14;
 const MIN_CELL_GAP_EM = 1.5;
 
@@ -50,6 +50,20 @@ function isWrapped(previous: PlacedLine, next: PlacedLine): boolean {
   );
 }
 
+function isHyphenated(previous: PlacedLine, next: PlacedLine): boolean {
+  return LINE_END_HYPHEN.test(previous.text.slice(-3)) && /^[\p{L}\p{N}]/u.test(next.text);
+}
+
+function continuesParagraph(previous: PlacedLine, next: PlacedLine, maxSpacing: number): boolean {
+  const spacing = (next.baseline - previous.baseline) / next.fontSize;
+  if (spacing > 0 && spacing <= maxSpacing) return true;
+  const startsColumn = spacing <= 0;
+  return (
+    LOWER_CASE_START.test(next.text) &&
+    (isHyphenated(previous, next) || (startsColumn && isWrapped(previous, next)))
+  );
+}
+
 function joinHyphenatedWord(text: string, nextText: string, getPageText: () => string): string {
   const prefix = /\p{L}+$/u.exec(text.slice(-40, -1))?.[0].toLowerCase() ?? '';
   const suffix = /^\p{Ll}+/u.exec(nextText)?.[0];
@@ -60,10 +74,9 @@ function joinHyphenatedWord(text: string, nextText: string, getPageText: () => s
 }
 
 function getSeparator(previous: PlacedLine, next: PlacedLine): string {
-  if (!isWrapped(previous, next)) return '\n';
-  return UNSPACED_SCRIPT.test(previous.text.slice(-1)) && UNSPACED_SCRIPT.test(next.text.charAt(0))
-    ? ''
-    : ' ';
+  const isVertical = isUnspacedCharacter(previous.text) && isUnspacedCharacter(next.text);
+  if (!isVertical && !isWrapped(previous, next)) return '\n';
+  return isUnspacedCharacter(previous.text.slice(-1)) && isUnspacedCharacter(next.text.charAt(0)) ? '' : ' ';
 }
 
 export function createParagraphs(blocks: readonly Block[]): Paragraph[] {
@@ -78,13 +91,7 @@ export function createParagraphs(blocks: readonly Block[]): Paragraph[] {
   lines.forEach((line, index) => {
     const previous = lines[index - 1];
     const paragraph = paragraphs.at(-1);
-    const spacing = (line.baseline - (previous?.baseline ?? 0)) / line.fontSize;
-    const isNextLine = spacing > 0 && spacing <= maxSpacing;
-    const isHyphenated =
-      LINE_END_HYPHEN.test(previous?.text.slice(-3) ?? '') &&
-      (isNextLine ? /^[\p{L}\p{N}]/u : LOWER_CASE_START).test(line.text);
-
-    if (!previous || !paragraph || !(isNextLine || isHyphenated)) {
+    if (!previous || !paragraph || !continuesParagraph(previous, line, maxSpacing)) {
       paragraphs.push({
         text: line.text,
         left: line.left,
@@ -93,7 +100,7 @@ export function createParagraphs(blocks: readonly Block[]): Paragraph[] {
       });
       return;
     }
-    paragraph.text = isHyphenated
+    paragraph.text = isHyphenated(previous, line)
       ? joinHyphenatedWord(paragraph.text, line.text, getPageText)
       : paragraph.text + getSeparator(previous, line) + line.text;
     paragraph.left = Math.min(paragraph.left, line.left);

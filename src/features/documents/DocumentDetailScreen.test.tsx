@@ -84,11 +84,11 @@ it('shares the original bytes under a safe file name', async () => {
 it('steps to the previous matching page, wrapping to the last', async () => {
   await openSeededDocument({ pageTexts: ['Sleep', 'Work', 'Sleeps better'] });
   await fillField('Find in this document', 'sleep');
-  await screen.findByText('Page 1 · 1 of 2 matching pages');
+  await screen.findByText('Page 1 · result 1 of 2');
 
   await pressButton('Previous matching page');
 
-  expect(screen.getByText('Page 3 · 2 of 2 matching pages')).toBeOnTheScreen();
+  expect(screen.getByText('Page 3 · result 2 of 2')).toBeOnTheScreen();
 });
 
 it('mounts only the first pages of a 200-page document', async () => {

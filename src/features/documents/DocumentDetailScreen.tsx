@@ -97,7 +97,8 @@ function DocumentDetail({ summary, pageTexts, draftNames, params }: DocumentDeta
   return (
     <Screen>
       <Header
-        title="Document"
+        // A search scrolls the heading out of view.
+        title={finder.status === 'idle' ? 'Document' : summary.fileName}
         onBack={navigation.goBack}
         action={<IconButton label="More actions" icon={Ellipsis} onPress={actions.openMenu} />}
       />

@@ -15,7 +15,7 @@ function describeResult({ status, matchingPageIndexes, currentPageIndex }: Docum
   if (currentPageIndex === undefined) return 'Not found in the text';
   if (matchingPageIndexes.length === 1) return `Found on page ${currentPageIndex + 1}`;
   const position = matchingPageIndexes.indexOf(currentPageIndex) + 1;
-  return `Page ${currentPageIndex + 1} · ${position} of ${matchingPageIndexes.length} matching pages`;
+  return `Page ${currentPageIndex + 1} · result ${position} of ${matchingPageIndexes.length}`;
 }
 
 export function FindBar({ finder }: { finder: DocumentFinder }): ReactNode {

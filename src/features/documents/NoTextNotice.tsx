@@ -13,8 +13,8 @@ export function NoTextNotice(): ReactNode {
         <Text weight="semibold">No text found</Text>
       </Row>
       <Text variant="secondary" color="textSecondary">
-        This looks like a scan. Its pages are kept as they are, and you can type a summary to make it
-        searchable.
+        This looks like a scan, so its pages are kept as pictures. Any text you add to a saved page can be
+        searched.
       </Text>
     </Card>
   );

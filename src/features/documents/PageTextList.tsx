@@ -117,5 +117,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,
   },
-  heading: { minHeight: MIN_TOUCH_SIZE },
+  heading: { minHeight: MIN_TOUCH_SIZE, alignContent: 'center' },
 }));

@@ -27,6 +27,7 @@ import { DocumentDetailsFields } from '../DocumentDetailsFields';
 import { DocumentPatientRow } from '../DocumentPatientRow';
 import { NoTextNotice } from '../NoTextNotice';
 import { PageTextList } from '../PageTextList';
+import { PdfViewer } from '../PdfViewer';
 import { useChooseDocumentPatient } from '../useChooseDocumentPatient';
 import type { LoadedPdf } from './loadPickedPdf';
 
@@ -50,6 +51,7 @@ function describeDuplicate({ fileName, patientName }: DocumentSummary): string {
 
 function describePreview(pageTexts: readonly string[]): string {
   const textPageCount = pageTexts.filter(hasText).length;
+  if (textPageCount === 0) return 'Pages';
   return textPageCount === pageTexts.length
     ? 'Text preview'
     : `Text found on ${textPageCount} of ${pageTexts.length} pages`;
@@ -102,7 +104,12 @@ function ReviewForm(props: ReviewFormProps): ReactNode {
           <DocumentPatientRow patientName={patient?.fullName ?? null} onPress={changePatient} />
         </CardGroup>
       </Field>
-      {hasAnyText && <SectionTitle>{describePreview(pageTexts)}</SectionTitle>}
+      <SectionTitle>{describePreview(pageTexts)}</SectionTitle>
+      {!hasAnyText && (
+        <Column style={styles.scanPreview}>
+          <PdfViewer bytes={pdf.bytes} label="Scanned pages" />
+        </Column>
+      )}
     </Column>
   );
   return (
@@ -141,5 +148,7 @@ export function ImportReview(props: ImportReviewProps): ReactNode {
 
 const styles = StyleSheet.create({
   header: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  // The viewer has its own gutters.
+  scanPreview: { height: 420, marginHorizontal: -SPACING.lg },
   mainAction: { flex: 1 },
 });

@@ -15,7 +15,7 @@ export const REFUSAL_TEXTS: Record<ImportRefusal, { title: string; advice: strin
   },
   protected: {
     title: 'Protected PDF not supported',
-    advice: 'Save a copy without the password, then import that.',
+    advice: 'Import a copy that has no password.',
   },
   empty: { title: 'This file is empty', advice: 'Download or export it again.' },
   notPdf: { title: 'This file isn’t a PDF', advice: 'Open it in its own app and export it as a PDF.' },
