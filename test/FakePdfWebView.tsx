@@ -9,7 +9,8 @@ import { simulatePdfTask } from './simulatePdfTask';
 class FakePdfWebView extends PdfWebViewFaults {
   /** The files that the viewer has loaded, oldest first. */
   readonly viewedFiles: Uint8Array[] = [];
-  zoom = 1;
+  /** The zoom levels that the viewer has requested, oldest first. */
+  readonly zoomLevels: number[] = [];
 
   readonly Component = (props: PdfWebViewProps) => <FakePage {...props} fake={this} />;
 }
@@ -33,7 +34,7 @@ function FakePage({ ref, label, onMessage, onCrash, fake }: PdfWebViewProps & { 
 
   async function handleRequest(request: PdfRequest) {
     if (request.type === 'setZoom') {
-      fake.zoom = request.zoom;
+      fake.zoomLevels.push(request.zoom);
     } else if (request.type === 'appendChunk') {
       bytesRef.current = Buffer.concat([bytesRef.current, Buffer.from(request.base64, 'base64')]);
       sendEvent({ type: 'ready', receivedByteCount: bytesRef.current.length });

@@ -20,3 +20,9 @@ export async function openDocument(fileName = 'Referral.pdf') {
   await pressButton(new RegExp(`^${fileName}`));
   await screen.findByRole('button', { name: 'View original' });
 }
+
+/** Waits until an import from the Documents tab has closed and the list shows its document. */
+export async function waitForSavedDocument() {
+  await screen.findByText('1 document imported');
+  await screen.findByRole('button', { name: /\d+ pages? · / });
+}

@@ -4,6 +4,8 @@ import { loadPdfLib } from '../../src/domain/reports/loadPdfLib';
 const MARGIN = 64;
 const FONT_SIZE = 11;
 const LINE_HEIGHT = 16;
+// By default pdf-lib waits for a timer every 50 objects.
+const SAVE_OPTIONS = { objectsPerTick: Infinity };
 
 /** Returns an A4 PDF with each text on its own page. A text must fit its page and use Latin-1 characters. */
 export async function createTextPdf(pageTexts: readonly string[], createdAt?: Date): Promise<Uint8Array> {
@@ -18,7 +20,7 @@ export async function createTextPdf(pageTexts: readonly string[], createdAt?: Da
     // pdf-lib wraps a text without its empty lines unless each of them holds a character.
     page.drawText(text.replaceAll('\n\n', '\n \n'), { ...layout, font, size: FONT_SIZE });
   }
-  return pdf.save();
+  return pdf.save(SAVE_OPTIONS);
 }
 
 function drawHandwriting(page: PDFPage, lineIndex: number): void {
@@ -43,5 +45,5 @@ export async function createScanPdf(): Promise<Uint8Array> {
   const page = pdf.addPage();
   page.drawRectangle({ ...page.getSize(), color: grayscale(0.96) });
   for (let lineIndex = 0; lineIndex < 14; lineIndex++) drawHandwriting(page, lineIndex);
-  return pdf.save();
+  return pdf.save(SAVE_OPTIONS);
 }

@@ -1,5 +1,5 @@
 /** Returns the HTML that `scripts/buildPdfPage.ts` generates. */
 export function loadPdfPage(): string {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would evaluate megabytes at startup.
+  // An import would evaluate megabytes at startup.
   return (require('../../webview/generated/pdfPage.json') as { html: string }).html;
 }

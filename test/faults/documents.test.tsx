@@ -3,7 +3,7 @@ import { createTextPdf } from '../../dev/sample/createSamplePdf';
 import { listDocumentSummaries, listPageTexts } from '../../src/database/documentQueries';
 import { enterPasscode, fillField, lockApp, pressButton, simulateBackground } from '../actions';
 import { addDocument } from '../builders';
-import { openDocument, startImport } from '../documentActions';
+import { openDocument, startImport, waitForSavedDocument } from '../documentActions';
 import { renderApp, restartApp } from '../renderApp';
 import { createNumberedPdf } from '../testPdfs';
 
@@ -36,7 +36,7 @@ describe('a full disk', () => {
     await pressButton('OK');
     await pressButton('Save');
 
-    await screen.findByText('1 document imported');
+    await waitForSavedDocument();
     expect(await listDocumentSummaries(database)).toMatchObject([{ fileName: 'Old notes', pageCount: 2 }]);
   });
 

@@ -105,5 +105,5 @@ it('shows the original pages with zoom', async () => {
   await pressButton('Zoom in');
 
   expect(screen.getByText('Page 1 of 2')).toBeOnTheScreen();
-  expect(services.pdfWebView).toMatchObject({ viewedFiles: [bytes], zoom: 1.5 });
+  expect(services.pdfWebView).toMatchObject({ viewedFiles: [bytes], zoomLevels: [1.5] });
 });

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createScanPdf, createTextPdf } from '../../../../dev/sample/createSamplePdf';
 import { fillField, pickDate, pressButton } from '../../../../test/actions';
 import { addPatient } from '../../../../test/builders';
-import { startImport } from '../../../../test/documentActions';
+import { startImport, waitForSavedDocument } from '../../../../test/documentActions';
 import { renderApp } from '../../../../test/renderApp';
 import { createNumberedPdf, createProtectedPdf } from '../../../../test/testPdfs';
 import { getDocumentBytes, listDocumentSummaries } from '../../../database/documentQueries';
@@ -25,7 +25,7 @@ it('saves the original bytes unattached, dated by the file', async () => {
 
   await pressButton('Save');
 
-  await screen.findByText('1 document imported');
+  await waitForSavedDocument();
   const [summary] = await listDocumentSummaries(database);
   expect(summary).toMatchObject({ fileName: 'Referral.pdf', patientId: null, documentDate: '2024-05-14' });
   expect(new Uint8Array(await getDocumentBytes(database, summary.id))).toEqual(bytes);
@@ -41,7 +41,7 @@ it('saves the chosen name, date and patient', async () => {
   await pressButton(/Helena Duarte/);
   await pressButton('Save');
 
-  await screen.findByText('1 document imported');
+  await waitForSavedDocument();
   expect(await listDocumentSummaries(database)).toMatchObject([
     { fileName: 'Psychiatry referral', documentDate: '2019-02-03', patientName: 'Helena Duarte' },
   ]);
@@ -54,7 +54,7 @@ it('says "No text found" for a scan and still saves it', async () => {
 
   await pressButton('Save');
 
-  await screen.findByText('1 document imported');
+  await waitForSavedDocument();
   expect(await listDocumentSummaries(database)).toMatchObject([{ pageCount: 1, previewText: '' }]);
 });
 
