@@ -32,8 +32,8 @@ test('patient import: file and columns', async ({ preview }) => {
 test('patient import: preview', async ({ preview }) => {
   await preview.openApp();
   await openPatientImport(preview);
-  await chooseCsvFile(preview, 'My patients 2026.csv', MIXED_LIST);
   await preview.setPanelCheckbox('Reads wait', true);
+  await chooseCsvFile(preview, 'My patients 2026.csv', MIXED_LIST);
   await preview.pressButton('Continue');
   await captureState(preview, 'import-loading');
   await preview.setPanelCheckbox('Reads fail', true);

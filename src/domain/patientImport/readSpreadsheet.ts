@@ -21,7 +21,7 @@ const WORKBOOK_SIGNATURES = [
 ];
 const OTHER_FORMAT_START = /^\s*(?:%PDF-|\{\\rtf|<[?!a-z]|\[?\s*\{\s*")/i;
 // Control characters other than tab and line feed, the zero-width space, and a byte order mark inside the text.
-const INVISIBLE_CHARACTERS = /[^\P{Cc}\t\n]|[\u200B\uFEFF]/gu;
+const INVISIBLE_CHARACTERS = /[\x00-\x08\x0B-\x1F\x7F-\x9F\u200B\uFEFF]/g;
 
 const REFUSALS = {
   workbook: {

@@ -1,7 +1,10 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { listExistingPatients } from '../../database/patientImport';
 import { matchColumns } from '../../domain/patientImport/matchColumns';
 import { promoteFirstRowToHeader, type Spreadsheet } from '../../domain/patientImport/spreadsheet';
+import { QueryFallbackScreen } from '../../ui/QueryFallback';
+import { useDatabaseQuery } from '../storage/useDatabaseQuery';
 import { ColumnsStep } from './ColumnsStep';
 import { PreviewStep } from './PreviewStep';
 
@@ -18,6 +21,8 @@ export function FileReview({
   onChooseFile,
 }: FileReviewProps): ReactNode {
   const navigation = useNavigation();
+  // Loads while the user checks the columns, so that the preview opens without a spinner.
+  const patientsQuery = useDatabaseQuery(['existingPatients'], listExistingPatients);
   const [step, setStep] = useState<'columns' | 'preview'>('columns');
   const [spreadsheet, setSpreadsheet] = useState(originalSpreadsheet);
   const [mapping, setMapping] = useState(() => matchColumns(originalSpreadsheet));
@@ -32,7 +37,10 @@ export function FileReview({
     setSpreadsheet(hasHeader ? promoteFirstRowToHeader(originalSpreadsheet) : originalSpreadsheet);
   }
 
-  if (step === 'preview') return <PreviewStep spreadsheet={spreadsheet} mapping={mapping} />;
+  if (step === 'preview') {
+    if (!patientsQuery.data) return <QueryFallbackScreen query={patientsQuery} onBack={navigation.goBack} />;
+    return <PreviewStep spreadsheet={spreadsheet} mapping={mapping} existingPatients={patientsQuery.data} />;
+  }
   return (
     <ColumnsStep
       fileName={fileName}

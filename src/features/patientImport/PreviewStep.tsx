@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
-import { importPatients, listExistingPatients } from '../../database/patientImport';
+import { importPatients } from '../../database/patientImport';
 import { toCalendarDate } from '../../domain/calendarDate';
 import type { ColumnMapping } from '../../domain/patientImport/columnMapping';
 import type { DateOrder } from '../../domain/patientImport/dateCell';
@@ -12,11 +12,9 @@ import { useServices } from '../../services/ServicesContext';
 import { Button } from '../../ui/Button';
 import { Header } from '../../ui/Header';
 import { useToast } from '../../ui/overlay/ToastProvider';
-import { QueryFallbackScreen } from '../../ui/QueryFallback';
 import { Screen, ScreenFooter, ScrollScreen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useSingleFlight } from '../../ui/useSingleFlight';
-import { useDatabaseQuery } from '../storage/useDatabaseQuery';
 import { useWrite } from '../storage/useWrite';
 import { DateOrderCard } from './DateOrderCard';
 import { PreviewList } from './PreviewList';
@@ -24,9 +22,10 @@ import { PreviewList } from './PreviewList';
 interface PreviewStepProps {
   spreadsheet: Spreadsheet;
   mapping: ColumnMapping;
+  existingPatients: readonly ExistingPatient[];
 }
 
-function Preview(props: PreviewStepProps & { existingPatients: ExistingPatient[] }): ReactNode {
+export function PreviewStep(props: PreviewStepProps): ReactNode {
   const { spreadsheet, mapping } = props;
   const navigation = useNavigation();
   const { clock, display, random } = useServices();
@@ -92,11 +91,4 @@ function Preview(props: PreviewStepProps & { existingPatients: ExistingPatient[]
       </ScreenFooter>
     </Screen>
   );
-}
-
-export function PreviewStep(props: PreviewStepProps): ReactNode {
-  const navigation = useNavigation();
-  const query = useDatabaseQuery(['existingPatients'], listExistingPatients);
-  if (!query.data) return <QueryFallbackScreen query={query} onBack={navigation.goBack} />;
-  return <Preview {...props} existingPatients={query.data} />;
 }
