@@ -9,6 +9,7 @@ import {
   PATIENT_PLACEHOLDER,
   PLACEHOLDER_PATTERN,
 } from './placeholders';
+import { Note } from './text/Note';
 import { findPatternRanges, replaceRanges } from './text/ranges';
 import { listFoldedWords, tokenize } from './text/tokenize';
 
@@ -69,5 +70,5 @@ export function maskCandidate(result: MaskingResult, candidate: Candidate): Mask
 
 /** The check at Send. Masks only the patient's names, and returns `text` unchanged when it holds none. */
 export function maskPatientNames(text: string, patient: MaskingPatient): string {
-  return maskRemainingNames(text, patient).note.text;
+  return maskRemainingNames(new Note(text), patient).note.text;
 }

@@ -1,4 +1,4 @@
-import { isClinicalUse } from './detectors/nameContext';
+import { isClinicalUse } from './detectors/clinicalContext';
 import { createSpan, extendRun, scanTokens } from './detectors/spans';
 import type { Candidate } from './maskingResult';
 import type { Note } from './text/Note';

@@ -1,14 +1,16 @@
 import { assignPlaceholders } from './assignPlaceholders';
+import { findCapitalizedOrganizations } from './detectors/capitalizedOrganizations';
 import { findDates } from './detectors/dates';
 import { findDictatedInternetAddresses, findWrittenInternetAddresses } from './detectors/internetAddresses';
 import { findEmergencyContact, findRepeatedNames } from './detectors/knownNames';
 import { findPhoneAndDocumentNumbers } from './detectors/numbers';
-import { findOrganizations } from './detectors/organizations';
+
 import { findPatientNames } from './detectors/patientNames';
 import { findPeople } from './detectors/people';
 import { findBirthDate, findStoredPhones } from './detectors/storedFields';
 import { findStreetAddresses } from './detectors/streetAddresses';
 import { findTowns } from './detectors/towns';
+import { findUncasedOrganizations } from './detectors/uncasedOrganizations';
 import { findCandidates } from './findCandidates';
 import type { IdentifierSpan, MaskingPatient, MaskingResult, Replacement } from './maskingResult';
 import { maskRemainingNames } from './maskRemainingNames';
@@ -30,7 +32,8 @@ const DETECTORS: Detector[] = [
   findPhoneAndDocumentNumbers,
   findStoredPhones,
   findPatientNames,
-  findOrganizations,
+  findCapitalizedOrganizations,
+  findUncasedOrganizations,
   findEmergencyContact,
   findTowns,
   findPeople,
@@ -46,7 +49,7 @@ export function maskIdentifiers(text: string, patient: MaskingPatient): MaskingR
   const spans = resolveOverlaps(note, [...detectedSpans, ...findRepeatedNames(note, detectedSpans)]);
   const { maskedText, replacements } = assignPlaceholders(note.text, spans);
 
-  const { note: maskedNote, maskedNames } = maskRemainingNames(maskedText, patient);
+  const { note: maskedNote, maskedNames } = maskRemainingNames(new Note(maskedText, note), patient);
   const recordedNames = new Set(
     replacements.filter(({ kind }) => kind === 'patient').map(({ originalText }) => originalText),
   );

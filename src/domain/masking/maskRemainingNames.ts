@@ -10,11 +10,11 @@ import { replaceRanges } from './text/ranges';
  * word, so only this fixed point guarantees that the check at Send accepts an unedited result.
  */
 export function maskRemainingNames(
-  text: string,
+  initialNote: Note,
   patient: MaskingPatient,
 ): { note: Note; maskedNames: string[] } {
   const maskedNames: string[] = [];
-  let note = new Note(text);
+  let note = initialNote;
   for (;;) {
     const spans = resolveOverlaps(note, findPatientNames(note, patient)).filter(
       ({ kind }) => kind === 'patient',
@@ -22,6 +22,9 @@ export function maskRemainingNames(
     if (spans.length === 0) return { note, maskedNames };
     const currentText = note.text;
     for (const { start, end } of spans) maskedNames.push(currentText.slice(start, end));
-    note = new Note(replaceRanges(currentText, spans, () => PATIENT_PLACEHOLDER));
+    note = new Note(
+      replaceRanges(currentText, spans, () => PATIENT_PLACEHOLDER),
+      note,
+    );
   }
 }

@@ -10,7 +10,7 @@ const MARKER_WORDS: Record<NoteLanguage, string> = {
     'você voce também tambem já é e os pelo pela sem seu sua disse tem ansiedade sono hoje próxima melhor ' +
     'trabalho relatou nega humor estava pra ainda depois quando até às filho filha',
   es:
-    'y el la los las con una un en del al ella él fue muy más madre padre sesión sesion también tambien ya es ' +
+    'y el la los las con una un en del al él fue muy más madre padre sesión sesion también tambien ya es ' +
     'sin su sus dice dijo tiene ansiedad sueño hoy mejor trabajo refiere niega estaba pero le lo después ' +
     'cuando hasta hijo hija hay tras',
 };

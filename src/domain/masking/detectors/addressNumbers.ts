@@ -6,6 +6,8 @@ import { UNITS } from '../wordLists/grammar';
 import { extendRun } from './spans';
 
 const MAX_DETAIL_COUNT = 10;
+const MAX_REGION_WORD_COUNT = 6;
+const POSTCODE = /^(?!19\d\d$|20\d\d$)\d{4,6}$/;
 const DETAIL_SEPARATOR = /^[.º°ª]{0,2},? ?[#/–-]? ?$/;
 
 export function isNumeric(note: Note, token: Token): boolean {
@@ -32,17 +34,29 @@ function isWordDetail(note: Note, token: Token): boolean {
   return note.isContentWord(token) && (POSITION_WORDS.has(token.folded) || isTrailingTown);
 }
 
+/** Returns the postcode of "Springfield, IL 62704" after `token`, also across line breaks. */
+function findPostcode(token: Token): Token | null {
+  const regionEnd = extendRun(token, MAX_REGION_WORD_COUNT, ({ next }) =>
+    /^[\s,]+$/.test(next.separator) && (next.isCapitalized || next.isUpperCase) ? next : null,
+  );
+  const { next } = regionEnd;
+  return /^[\s,]+$/.test(next.separator) && POSTCODE.test(next.text) && !UNITS.has(getNextWord(next))
+    ? next
+    : null;
+}
+
 /** Includes the house, floor and unit numbers, compass point, town and postcode after a street. */
 export function includeDetails(note: Note, streetEnd: Token): Token {
   return extendRun(streetEnd, MAX_DETAIL_COUNT, (current) => {
     const { next } = current;
-    if (next.type === 'boundary' || !DETAIL_SEPARATOR.test(next.separator)) return null;
+    if (next.type === 'boundary') return null;
+    if (!DETAIL_SEPARATOR.test(next.separator)) return findPostcode(current);
     const endsSentence =
       next.separator === '. ' && !NUMBER_LABELS.has(current.folded) && !NUMBER_LABELS.has(next.folded);
     if (endsSentence) return null;
     if (isWordDetail(note, next)) return next;
     const number = parseNumber(next, note.language);
-    return number && !UNITS.has(getNextWord(number.last)) ? number.last : null;
+    return number && !UNITS.has(getNextWord(number.last)) ? number.last : findPostcode(current);
   });
 }
 

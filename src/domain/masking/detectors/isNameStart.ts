@@ -12,24 +12,24 @@ import { GIVEN_NAMES } from '../wordLists/givenNames';
 import { CONJUNCTIONS, MONTHS, TITLES } from '../wordLists/grammar';
 import { SURNAMES } from '../wordLists/surnames';
 import { THERAPY_WORDS } from '../wordLists/therapyWords';
+import { isClinicalUse, isEponymousUse } from './clinicalContext';
+import { isUsedAsName } from './isUsedAsName';
 import {
   followsAmbiguousTitle,
   followsRelativeOrRole,
   followsTitle,
-  isClinicalUse,
-  isEponymousUse,
   isListedPersonName,
   isMonthUse,
   isPersonObject,
   isPersonSubject,
   isRelationWord,
-  isUsedAsName,
 } from './nameContext';
 
 const MAX_ACRONYM_LENGTH = 3;
 const MIN_LOWER_CASE_NAME_LENGTH = 3;
 const MIN_CUED_UNKNOWN_LENGTH = 4;
 const MIN_UNCUED_UNKNOWN_LENGTH = 5;
+const MAX_ROMANCE_NAME_LENGTH = 10;
 const PORTUGUESE_ARTICLES = new WordList('o a do da ao');
 const REPORTING_VERBS = new WordList(
   'diz disse falou contou ligou mandou quer acha dice dijo conto llamo quiere',
@@ -77,7 +77,8 @@ function isTitledName(note: Note, token: Token): boolean {
 /** Decides for "Frank", "Beck" or "April" in the middle of a sentence. */
 function isCapitalizedAmbiguousName(note: Note, token: Token): boolean {
   const isGivenName = GIVEN_NAMES.has(token.folded);
-  if (isIntroduced(token)) return token.isAdjacent || isListedPersonName(token);
+  const isApposition = /^[,)]/.test(token.next.separator);
+  if (isIntroduced(token)) return token.isAdjacent || isApposition || isListedPersonName(token);
   if (note.followsDeterminer(token)) return false;
   if (MONTHS.has(token.folded) || note.getWordClass(token) === 'allowed')
     return isGivenName && actsAsPerson(note, token);
@@ -130,6 +131,7 @@ function isUnknownRomanceName(note: Note, token: Token): boolean {
   const hasArticle = note.language === 'pt' && PORTUGUESE_ARTICLES.has(getPreviousWord(token));
   // A common noun needs an article to be the subject.
   const startsClause = !token.isAdjacent || !(hasArticle || note.isContentWord(token.previous));
+  if (word.length > MAX_ROMANCE_NAME_LENGTH) return false;
   if (startsClause && isPersonSubject(note, token)) return true;
   return NAME_ENDING.test(word) && (token.isCapitalized || hasArticle || actsAsPerson(note, token));
 }

@@ -3,7 +3,7 @@ import type { Note } from '../text/Note';
 import { tokenize, type Token } from '../text/tokenize';
 import { GIVEN_NAMES } from '../wordLists/givenNames';
 import { NAME_PARTICLES, RELATIVES, ROLES, TITLES } from '../wordLists/grammar';
-import { isUsedAsName } from './nameContext';
+import { isUsedAsName } from './isUsedAsName';
 import { createSpan, extendRun, scanTokens } from './spans';
 
 interface KnownName {

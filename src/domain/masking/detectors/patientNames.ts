@@ -5,7 +5,8 @@ import { hasNameCasing, listFoldedWords, listFollowingTokens, tokenize, type Tok
 
 import { GIVEN_NAMES } from '../wordLists/givenNames';
 import { NAME_PARTICLES, NAME_SUFFIXES, RELATIVES, TITLES } from '../wordLists/grammar';
-import { followsRelative, followsRelativeOrRole, followsTitle, isUsedAsName } from './nameContext';
+import { isUsedAsName } from './isUsedAsName';
+import { followsRelative, followsRelativeOrRole, followsTitle } from './nameContext';
 import { createSpan, extendRun, scanTokens } from './spans';
 
 interface PatientName {

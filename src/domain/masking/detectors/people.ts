@@ -7,10 +7,10 @@ import { CONJUNCTIONS, NAME_PARTICLES, NAME_SUFFIXES } from '../wordLists/gramma
 import { SURNAMES } from '../wordLists/surnames';
 import { TOWNS } from '../wordLists/towns';
 import { isNameStart } from './isNameStart';
+import { isClinicalUse } from './clinicalContext';
 import {
   followsRelativeOrRole,
   followsTitle,
-  isClinicalUse,
   isListedPersonName,
   isPersonSubject,
   isRelationWord,
@@ -24,6 +24,7 @@ const NICKNAME_PREFIXES = new WordList('big little lil wee');
 function isNameContinuation(note: Note, token: Token): boolean {
   const wordClass = note.getWordClass(token);
   if (!note.isContentWord(token) || wordClass === 'allowed') return false;
+  if (wordClass === 'eponym' && !token.isCapitalized && isClinicalUse(token)) return false;
   if (NAME_SUFFIXES.has(token.folded)) return note.language === 'en';
   if (token.isCapitalized) return !isRelationWord(token.folded) || isListedPersonName(token);
   if (token.previous.isCapitalized) return false;

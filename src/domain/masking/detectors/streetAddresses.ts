@@ -31,6 +31,7 @@ const INDEFINITE_ARTICLES = new WordList('um uma un una');
 const MAX_ENGLISH_NAME_WORD_COUNT = 3;
 const MAX_NAME_WORD_COUNT = 5;
 const MAX_ABBREVIATION_LENGTH = 4;
+const COMPOUND_STREET_ENDING = /(?:strasse|gasse|platz|weg|straat|laan|gracht|gatan?|vagen|vej|veien|katu)$/;
 // United Kingdom, Canada, and a United States ZIP code after its state.
 const POSTCODE_PATTERN =
   /\b(?:[a-z]{1,2}\d[a-z\d]? \d(?!mg|am|pm|hr|wk|yr|st|nd|rd|th)[abd-hjlnp-uw-z]{2}|[a-z]\d[a-z] ?\d[a-z]\d|(?<=, )[a-z]{2} \d{5}(?:-\d{4})?)\b/g;
@@ -75,7 +76,11 @@ function listRomanceNameWords(note: Note, prefix: Token): Token[] {
     // An article directly after a name starts the next phrase.
     if (ARTICLES.has(token.folded) && token.previous === words.at(-1)) break;
     if (NAME_CONNECTORS.has(token.folded)) continue;
-    const endsName = isNumeric(note, token) || NUMBER_LABELS.has(token.folded) || !note.isContentWord(token);
+    const endsName =
+      isNumeric(note, token) ||
+      token.folded === 'dia' ||
+      NUMBER_LABELS.has(token.folded) ||
+      !note.isContentWord(token);
     if (endsName || (words.at(-1)?.isCapitalized && !token.isCapitalized)) break;
     words.push(token);
   }
@@ -109,15 +114,24 @@ function matchNumberedStreet(note: Note, prefix: Token): IdentifierSpan | null {
   return last && last !== number.last ? createSpan(prefix, last, 'address') : null;
 }
 
-/** Matches "Los Aromos 455, depto 31", where only the apartment shows that it is an address. */
-function matchStreetBeforeApartment(note: Note, label: Token): IdentifierSpan | null {
+/** Matches "Hauptstraße 12" and "Kerkstraat 4". */
+function matchCompoundStreet(note: Note, street: Token): IdentifierSpan | null {
+  if (street.next.type !== 'digits' || !COMPOUND_STREET_ENDING.test(street.folded)) return null;
+  return createSpan(includeHouseNumber(note, street), includeDetails(note, street), 'address');
+}
+
+/** Matches "Apt. 4", and "Los Aromos 455, depto 31", where only the apartment shows that it is an address. */
+function matchApartment(note: Note, label: Token): IdentifierSpan | null {
+  if (!APARTMENT_LABELS.has(label.folded)) return null;
   const houseNumber = label.previous;
-  if (!APARTMENT_LABELS.has(label.folded) || houseNumber.type !== 'digits') return null;
-  if (!note.isContentWord(houseNumber.previous)) return null;
+  const last = includeDetails(note, label);
+  if (label.next.type !== 'digits' || last === label) return null;
+  if (houseNumber.type !== 'digits' || !note.isContentWord(houseNumber.previous))
+    return createSpan(label, last, 'address');
   const first = extendRun(houseNumber.previous, MAX_NAME_WORD_COUNT, ({ isAdjacent, previous }) =>
     isAdjacent && previous.isCapitalized ? previous : null,
   );
-  return createSpan(first, includeDetails(note, houseNumber), 'address');
+  return createSpan(includeHouseNumber(note, first), last, 'address');
 }
 
 /** Matches "lives at 42 Larkspur" and "vive en Gorriti 4500", which lack a word for "street". */
@@ -150,7 +164,8 @@ const MATCHERS = [
   matchEnglishStreet,
   matchRomanceStreet,
   matchNumberedStreet,
-  matchStreetBeforeApartment,
+  matchCompoundStreet,
+  matchApartment,
   matchPostBox,
   matchResidence,
 ];

@@ -6,13 +6,8 @@ import { GIVEN_NAMES } from '../wordLists/givenNames';
 import { MONTHS, NAME_CONNECTORS } from '../wordLists/grammar';
 import { THERAPY_WORDS } from '../wordLists/therapyWords';
 import { TOWNS } from '../wordLists/towns';
-import {
-  followsRelativeOrRole,
-  followsTitle,
-  isClinicalUse,
-  isNameMaterial,
-  isPersonObject,
-} from './nameContext';
+import { isClinicalUse } from './clinicalContext';
+import { followsRelativeOrRole, followsTitle, isNameMaterial, isPersonObject } from './nameContext';
 import { createSpan, extendRun, scanTokens } from './spans';
 
 const MAX_NAME_WORD_COUNT = 3;
@@ -39,44 +34,50 @@ const NAME_SUFFIXES = new WordList(
 const TOWN_ENDING =
   /.{3}(?:ville|town|ton|burgh?|borough|bury|ford|field|wood|mouth|chester|shire|wick|dale|polis|landia)$/;
 
+function hasPreposition(first: Token): boolean {
+  return PLACE_PREPOSITIONS.has(getPreviousWord(first));
+}
+
+function hasWeakCue(first: Token): boolean {
+  return hasPreposition(first) || WEAK_PLACE_CUES.has(getPreviousWord(first));
+}
+
 function isListedTown(note: Note, first: Token, last: Token): boolean {
-  const hasCue = PLACE_PREPOSITIONS.has(getPreviousWord(first)) || followsPhrase(first, PLACE_CUES);
-  const hasWeakCue = hasCue || WEAK_PLACE_CUES.has(getPreviousWord(first));
   if (first !== last) {
-    return hasWeakCue || last.isCapitalized || note.isUncommonWord(first) || note.isUncommonWord(last);
+    return hasWeakCue(first) || last.isCapitalized || note.isUncommonWord(first) || note.isUncommonWord(last);
   }
-  if (note.isUncommonWord(first))
-    return hasCue || (hasWeakCue && !GIVEN_NAMES.has(first.folded) && !isPersonObject(first));
-  if (note.getWordClass(first) === 'allowed' || !note.isContentWord(first)) return false;
-  return hasNameCasing(first)
-    ? hasWeakCue && (hasCue || !GIVEN_NAMES.has(first.folded))
-    : !note.isCased && followsPhrase(first, PLACE_CUES);
+  if (!note.isContentWord(first) || note.getWordClass(first) === 'allowed') return false;
+  const hasVerbCue = followsPhrase(first, PLACE_CUES);
+  // A town such as "reading" or "bath".
+  if (!note.isUncommonWord(first) && !hasNameCasing(first)) return hasVerbCue && !note.isCased;
+  const canBePerson = GIVEN_NAMES.has(first.folded) || isPersonObject(first);
+  return hasVerbCue || hasPreposition(first) || (hasWeakCue(first) && !canBePerson);
+}
+
+function isCapitalizedTown(note: Note, first: Token): boolean {
+  const { next } = first;
+  const hasSecondWord = next.isAdjacent && next.isCapitalized;
+  if (followsPhrase(first, PLACE_CUES)) return true;
+  if (hasSecondWord && (NAME_PREFIXES.has(first.folded) || NAME_SUFFIXES.has(next.folded))) return true;
+  return (
+    hasPreposition(first) && !GIVEN_NAMES.has(first.folded) && (hasSecondWord || note.isUncommonWord(first))
+  );
+}
+
+function isUncasedTown(note: Note, first: Token): boolean {
+  const { next, folded } = first;
+  if (NAME_PREFIXES.has(folded) && next.isAdjacent && isNameMaterial(note, next)) return hasWeakCue(first);
+  if (!note.isUncommonWord(first)) return false;
+  if (followsPhrase(first, PLACE_CUES)) return true;
+  if (GIVEN_NAMES.has(folded) || folded.length < MIN_UNKNOWN_NAME_LENGTH) return false;
+  return (hasPreposition(first) && !note.isCased) || (hasWeakCue(first) && TOWN_ENDING.test(folded));
 }
 
 function isUnlistedTown(note: Note, first: Token): boolean {
-  const wordClass = note.getWordClass(first);
-  if (wordClass === 'function' || wordClass === 'allowed') return false;
-  if (MONTHS.has(first.folded) || THERAPY_WORDS.has(first.folded)) return false;
-  const hasPreposition = PLACE_PREPOSITIONS.has(getPreviousWord(first));
-  if (hasNameCasing(first)) {
-    if (followsPhrase(first, PLACE_CUES)) return true;
-    const isCompound =
-      first.next.isAdjacent &&
-      (NAME_PREFIXES.has(first.folded) || NAME_SUFFIXES.has(first.next.folded)) &&
-      first.next.isCapitalized;
-    const isUnusual = note.isUncommonWord(first) || (first.next.isAdjacent && first.next.isCapitalized);
-    return isCompound || (hasPreposition && isUnusual && !GIVEN_NAMES.has(first.folded));
-  }
-  if (first.isUpperCase && note.isCased) return false;
-  if (NAME_PREFIXES.has(first.folded) && first.next.isAdjacent && isNameMaterial(note, first.next))
-    return hasPreposition || WEAK_PLACE_CUES.has(getPreviousWord(first));
-  if (wordClass !== 'unknown' && wordClass !== 'name') return false;
-  if (followsPhrase(first, PLACE_CUES)) return true;
-  if (GIVEN_NAMES.has(first.folded) || first.folded.length < MIN_UNKNOWN_NAME_LENGTH) return false;
-  return (
-    (hasPreposition && !note.isCased) ||
-    (WEAK_PLACE_CUES.has(getPreviousWord(first)) && TOWN_ENDING.test(first.folded))
-  );
+  if (!note.isContentWord(first) || note.getWordClass(first) === 'allowed') return false;
+  if (MONTHS.has(first.folded) || THERAPY_WORDS.has(first.folded) || (first.isUpperCase && note.isCased))
+    return false;
+  return hasNameCasing(first) ? isCapitalizedTown(note, first) : isUncasedTown(note, first);
 }
 
 function findNextNameWord(note: Note, token: Token): Token | null {

@@ -14,13 +14,18 @@ export class Note {
   readonly language: NoteLanguage;
   /** False for dictated and all-capitals notes, where letter case says nothing about a word. */
   readonly isCased: boolean;
-  private readonly classesByWord = new Map<string, WordClass>();
+  private readonly classesByWord: Map<string, WordClass>;
 
-  constructor(readonly text: string) {
+  /** `sourceNote` is the note that `text` was derived from. It only saves classifying the same words again. */
+  constructor(
+    readonly text: string,
+    sourceNote?: Note,
+  ) {
     this.foldedText = foldInPlace(text);
     this.tokens = tokenize(text);
     this.words = this.tokens.filter((token) => token.type === 'word');
     this.language = detectLanguage(text);
+    this.classesByWord = sourceNote?.language === this.language ? sourceNote.classesByWord : new Map();
     this.isCased = this.words.filter((word) => word.isCapitalized).length >= MIN_CAPITALIZED_WORD_COUNT;
   }
 
@@ -34,7 +39,8 @@ export class Note {
     const isNoun =
       wordClass === 'name' &&
       !token.isCapitalized &&
-      this.followsDeterminer(token) &&
+      !(token.isUpperCase && this.isCased) &&
+      (this.isCased || this.followsDeterminer(token)) &&
       isNounLikeName(token.folded, this.language);
     return isNoun ? 'ordinary' : wordClass;
   }

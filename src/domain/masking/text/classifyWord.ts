@@ -17,7 +17,7 @@ import { WordList } from './WordList';
 export type WordClass = 'function' | 'allowed' | 'eponym' | 'ordinary' | 'name' | 'unknown';
 
 interface Vocabulary {
-  words: WordList;
+  words: Pick<WordList, 'has'>;
   inflections: string[];
   /** What an inflection replaces in the base form. */
   baseEndings: string[];
@@ -30,12 +30,13 @@ interface Vocabulary {
 const NOUN_LIKE_NAMES = new WordList(`
   carol daisy dolly heather holly iris ivy jack jade jasmine kitty laurel lily mason mike opal pearl poppy
   robin rod ruby sherry violet walker willow alba amparo angel aurora azucena candela caridad margarita
-  margarida paloma perla piedad rocio rosario salvador violeta leao lobo leon pinto cordeiro cordero`);
+  margarida paloma perla piedad rocio rosario salvador violeta leao lobo leon pinto cordeiro cordero teddy
+  bobby cooper miller`);
 const MIN_STEM_LENGTH = 3;
 const MIN_TYPO_LENGTH = 6;
 const MAX_TYPO_LENGTH = 16;
 const JARGON_ENDING =
-  /(?:[^aeiou]ic|[nrtiu]al|ing|[^e]ed|ish|oid|[ae]n(?:t|ce|cy)|ate|ory|ble|[lsmgx]ias?|sis|[^aeilk]y)$/;
+  /(?:[^aeiou]ic|[nrtiu]al|ing|[^e]ed|ish|oid|[ae]n(?:t|ce|cy)|ate|ory|ble|[lsmgx]ias?|sis|[^aeilk]y|[a-z]{5}ian)$/;
 const ROMANCE_BASE_ENDINGS = ['', 'o', 'a', 'e', 'ar', 'er', 'ir'];
 const ROMANCE_PREFIX = /^(?:auto|des|hiper|hipo|psico|neuro|sobre|anti|pre|re|in|im|ex)(?=.{5})/;
 
@@ -56,7 +57,7 @@ const VOCABULARIES: Record<NoteLanguage, Vocabulary> = {
     baseEndings: ROMANCE_BASE_ENDINGS,
     prefix: ROMANCE_PREFIX,
     derivation:
-      /.{3}(?:cao|coes|sao|soes|dades?|mente|mentos?|ismos?|istas?|encias?|ancias?|agem|ologi\w+|[ai]vel|veis|iv[oa]s?|tic[oa]s?|os[oa]s|ou|amos|aram|ais|izad[oa]|terapia|fobia|algia|patia|emia|gramas?|olog[oa])$/,
+      /.{3}(?:cao|coes|sao|soes|dades?|mente|mentos?|ismos?|istas?|encias?|ancias?|agem|ologi\w+|[ai]vel|veis|iv[oa]s?|tic[oa]s?|os[oa]s|ou|amos|aram|ais|izad[oa]|terapia|fobia|algia|mania|patia|emia|gramas?|olog[oa])$/,
   },
   es: {
     words: SPANISH_WORDS,
@@ -67,7 +68,7 @@ const VOCABULARIES: Record<NoteLanguage, Vocabulary> = {
     baseEndings: ROMANCE_BASE_ENDINGS,
     prefix: ROMANCE_PREFIX,
     derivation:
-      /.{3}(?:[cs]ion(?:es)?|dad(?:es)?|mente|mi?entos?|ismos?|istas?|encias?|ancias?|aje|ologi\w+|[ai]bles?|iv[oa]s?|tic[oa]s?|os[oa]s|amos|aron|[aei]rse|izad[oa]|terapia|fobia|algia|patia|emia|gram[ao]s?|olog[oa])$/,
+      /.{3}(?:[cs]ion(?:es)?|dad(?:es)?|mente|mi?entos?|ismos?|istas?|encias?|ancias?|aje|ologi\w+|[ai]bles?|iv[oa]s?|tic[oa]s?|os[oa]s|amos|aron|[aei]rse|izad[oa]|terapia|fobia|algia|mania|patia|emia|gram[ao]s?|olog[oa])$/,
   },
 };
 const LANGUAGES = ['en', 'pt', 'es'] as const;
@@ -112,6 +113,15 @@ export function resemblesEnglishWord(word: string): boolean {
 export function isNounLikeName(word: string, language: NoteLanguage): boolean {
   return (
     NOUN_LIKE_NAMES.has(word) || (word.endsWith('s') && VOCABULARIES[language].words.has(word.slice(0, -1)))
+  );
+}
+
+/** Stricter than `classifyWord`, whose guesses from word endings must never excuse a known name. */
+export function canBeOrdinaryWord(word: string, language: NoteLanguage): boolean {
+  return (
+    [VOCABULARIES[language].words, ALLOWED_TERMS, MONTHS, RELATIVES, UNITS].some((list) => list.has(word)) ||
+    isNumberWord(word, language) ||
+    isNounLikeName(word, language)
   );
 }
 

@@ -143,6 +143,7 @@ export function listPrecedingTokens(token: Token, maxCount: number): Token[] {
 export function matchPhrase(first: Token, phrases: WordList): Token | null {
   let phrase = first.folded;
   let last = phrases.has(phrase) ? first : null;
+  if (!phrases.hasPhraseWord(phrase)) return last;
   for (const token of listFollowingTokens(first, MAX_PHRASE_LENGTH - 1)) {
     phrase += `_${token.folded}`;
     if (phrases.has(phrase)) last = token;
@@ -151,15 +152,14 @@ export function matchPhrase(first: Token, phrases: WordList): Token | null {
 }
 
 /** True when an entry of `phrases` ends at `last`. */
-export function endsPhrase(last: Token, phrases: WordList): boolean {
+function endsPhrase(last: Token, phrases: WordList): boolean {
   let phrase = last.folded;
-  return (
-    phrases.has(phrase) ||
-    listPrecedingTokens(last, MAX_PHRASE_LENGTH - 1).some((token) => {
-      phrase = `${token.folded}_${phrase}`;
-      return phrases.has(phrase);
-    })
-  );
+  if (phrases.has(phrase)) return true;
+  if (!phrases.hasPhraseWord(phrase)) return false;
+  return listPrecedingTokens(last, MAX_PHRASE_LENGTH - 1).some((token) => {
+    phrase = `${token.folded}_${phrase}`;
+    return phrases.has(phrase);
+  });
 }
 
 export function followsPhrase(token: Token, phrases: WordList): boolean {

@@ -10,8 +10,9 @@ export const AMBIGUOUS_STREET_SUFFIXES = new WordList(`
   croft gate mount vale meadows fields cottages villas estate`);
 
 export const STREET_PREFIXES = new WordList(`
-  rua avenida av avda travessa trav alameda praca estrada rodovia largo beco quadra calle carrera cra paseo plaza
-  pza camino carretera ctra calzada carrer pasaje pje jiron ronda bulevar condominio urbanizacion colonia`);
+  rua avenida av avda travessa trav alameda praca estrada rodovia largo beco quadra calle carrera cra paseo
+  plaza pza camino carretera ctra calzada carrer pasaje pje jiron ronda bulevar condominio urbanizacion
+  colonia rue viale vicolo strada piazza ulica`);
 
 /** These count only before a period or a slash, as in "R." and "C/". */
 export const SHORT_STREET_PREFIXES = new WordList('r c cl tv');
@@ -23,9 +24,11 @@ export const NUMBERED_STREET_PREFIXES = new WordList(
 /** Words that come before a house, floor or unit number. */
 export const NUMBER_LABELS = new WordList(`
   apt apartment flat unit suite ste floor room rm building box ap apto apartamento bloco bl casa andar lote
-  conjunto sala piso puerta portal escalera depto dpto departamento interior int numero num n no cep cp zip`);
+  conjunto sala piso puerta portal escalera depto dpto departamento interior int numero num n no cep cp zip
+  pta esc`);
 
-export const APARTMENT_LABELS = new WordList('ap apto apartamento depto dpto piso bloco');
+export const APARTMENT_LABELS = new WordList(`
+  ap apto apartamento depto dpto piso bloco apt apartment suite ste`);
 
 export const POSITION_WORDS = new WordList(`
   ne nw se sw north south east west izq izda izquierda dcha derecha esq dto bajo fundos`);

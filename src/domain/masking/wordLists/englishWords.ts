@@ -1,7 +1,7 @@
-import { WordList } from '../text/WordList';
+import { SortedWordList } from '../text/SortedWordList';
 
 /** From SCOWL, without regular inflections. See NOTICE.md. */
-export const ENGLISH_WORDS = new WordList(`
+export const ENGLISH_WORDS = new SortedWordList(`
 aardvark aback abacus abandon abash abate abbey abbot abbreviate abbreviation abdicate abdication abdomen
 abdominal abduct abduction aberration abet abhor abhorrence abhorrent abide ability abject ablaze able ablest
 ably abnormal abnormality aboard abode abolish abolition abolitionist abominable abomination aboriginal

@@ -40,7 +40,8 @@ export const EMPLOYER_CUES = new WordList(`
   chefe_no trabaja_para despido_de despedido_de despedida_de despidieron_de trabaja_en trabajaba_en
   trabajo_en trabajando_en trabajar_en practicas_en estudia_en empleo_en contrato_en entrevista_en
   drives_for practica_en trabaja_en_la trabaja_en_el sacaron_de corrieron_de echaron_de botaron_de baja_en
-  servico_na servico_no turno_na turno_no turno_en plantao_no plantao_na renuncio_a`);
+  servico_na servico_no turno_na turno_no turno_en plantao_no plantao_na renuncio_a dropped_out_of labura_en
+  faltou_na`);
 
 /** Words that describe a workplace or a school without naming it. */
 export const GENERIC_WORDS = new WordList(`
@@ -50,7 +51,11 @@ export const GENERIC_WORDS = new WordList(`
   big small large urgent emergency inpatient outpatient psychiatric veterans social children adult casa
   noite noche novo nova nuevo nueva publico publica particular privado privada municipal estadual federal
   infantil saude salud terapeutico psiquiatrico apoio apoyo student occupational behavioral behavioural
-  residential intensive palliative customer`);
+  residential intensive palliative customer reading bath ease peace rest`);
+
+export const SAINTS = new WordList('st saint san santa santo sao');
+
+export const ENGLISH_SAINTS = new WordList('st saint');
 
 export const LARGE_EMPLOYERS = new WordList(`
   amazon walmart costco starbucks mcdonalds mcdonald kroger walgreens cvs fedex usps boeing microsoft

@@ -1,7 +1,7 @@
-import { WordList } from '../text/WordList';
+import { SortedWordList } from '../text/SortedWordList';
 
 /** From SCOWL. Many are also names, so they excuse only a word without a telling capital. */
-export const RARE_ENGLISH_WORDS = new WordList(`
+export const RARE_ENGLISH_WORDS = new SortedWordList(`
 abaft abalone abase abattoir abbe abbess abductee abductor abeam abetters abettor abjure abloom abnegates
 abominably abominates abracadabra abrade abrasion abrogates abscissa absinth absinthe abstainers abstractedly
 abstractnesses abut abuzz acacia academical academician acanthus accessibly accession accruals accumulator
