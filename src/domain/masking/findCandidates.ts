@@ -23,7 +23,9 @@ function isPossibleName(note: Note, token: Token): boolean {
   if (note.getWordClass(token) === 'ordinary') return hasNameCasing(token);
   // In a typed note, an unknown lower-case word is far more often a typo or jargon than a name.
   return (
-    note.isUncommonWord(token) && word.length >= MIN_WORD_LENGTH && (token.isCapitalized || !note.isCased)
+    note.isUncommonWord(token) &&
+    word.length >= MIN_WORD_LENGTH &&
+    (token.isCapitalized || !note.isCased || (token.isUpperCase && token.isAdjacent))
   );
 }
 

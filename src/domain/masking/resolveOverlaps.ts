@@ -13,7 +13,7 @@ function listUnclaimedParts(
   for (let index = tokenIndexByOffset[span.start] ?? 0; ; index++) {
     const token = note.tokens[index];
     if (!token || token.start >= span.end) return parts;
-    if (isClaimed[token.start] || isClaimed[token.end - 1]) openPart = null;
+    if (isClaimed.subarray(token.start, token.end).includes(1)) openPart = null;
     else if (token.type === 'digits' || note.isContentWord(token)) {
       if (openPart) openPart.end = token.end;
       else parts.push((openPart = { start: token.start, end: token.end, kind: span.kind }));

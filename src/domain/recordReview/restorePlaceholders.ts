@@ -1,5 +1,5 @@
 import type { Replacement } from '../masking/maskingResult';
-import { findOriginalText, PLACEHOLDER_PATTERN } from '../masking/placeholders';
+import { findOriginalText, PATIENT_PLACEHOLDER, PLACEHOLDER_PATTERN } from '../masking/placeholders';
 import type { NoteLanguage } from './detectLanguage';
 
 interface PatientWording {
@@ -28,9 +28,10 @@ const PATIENT_WORDINGS: Record<NoteLanguage, PatientWording> = {
   },
 };
 
-// "Mr. [patient]" and "patient [patient]" read as one mention.
+// "Mr. [patient]", "patient [patient]" and "the patient, [patient]," each read as one mention.
 const REDUNDANT_PREFIX =
   /(?<![\p{L}[])(?:(?:mrs?|ms|mx|sra?|srta|dra?)\.?|miss|patient|client|pt|paciente) (?=\[patient\])/giu;
+const APPOSITION = /(?<![\p{L}[])(?:patient|client|paciente)(?:, \[patient\],?| \(\[patient\]\))/giu;
 const PATIENT_MENTION = /(?:(?<!\p{L})(\p{L}+) )?\[patient\]/giu;
 const SENTENCE_START = /(?:^|[.!?]["”)]?\s|\n)[\s"“(¿¡*•–-]*$/;
 const SENTENCE_START_WINDOW = 12;
@@ -42,6 +43,7 @@ function capitalize(text: string): string {
 function restorePatient(text: string, wording: PatientWording): string {
   const { article, noun, determiners, contractions } = wording;
   return text
+    .replace(APPOSITION, PATIENT_PLACEHOLDER)
     .replace(REDUNDANT_PREFIX, '')
     .replace(PATIENT_MENTION, (_match, previousWord: string | undefined, offset: number, source: string) => {
       if (previousWord === undefined) {

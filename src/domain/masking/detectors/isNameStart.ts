@@ -37,7 +37,7 @@ const REPORTING_VERBS = new WordList(
 // Spellings that Portuguese and Spanish use in names, but seldom in other words.
 const FOREIGN_SPELLING = /[kw]|th|tx|[^aeiou]y|(?:son|ilton|[aei]lton|ivaldo|nildo|nilda|eide|ilene|nei)$/;
 const NAME_ENDING =
-  /(?:ton|[aei]ld[oa]|inh[oa]|ete|ene|ane|ele|m[ai]r|air|[^aeiou][iu]|ch[oa]|an|el|[^d]ez|iana|lia)$/;
+  /(?:ton|[aei]ld[oa]|inh[oa]|ete|ene|ane|ele|m[ai]r|air|[^aeiou][iu]|ch[oa]|an|el|[^d]ez|iana|lia|[^e]iro|berto)$/;
 
 /** Matches "Ann, her sister" and "Ann (sister)". */
 function precedesRelation({ next }: Token): boolean {

@@ -56,7 +56,7 @@ export function isPersonSubject(note: Note, token: Token): boolean {
   if (!token.next.isAdjacent) return false;
   return (
     (isPossessiveSuffix(token.next) && token.next.next.separator !== '-') ||
-    PERSON_VERBS.has(token.next.folded) ||
+    PERSON_VERBS[note.language].has(token.next.folded) ||
     REGULAR_PAST_TENSE[note.language].test(token.next.text.toLowerCase())
   );
 }

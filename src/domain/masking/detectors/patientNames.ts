@@ -1,4 +1,5 @@
 import type { IdentifierSpan, MaskingPatient } from '../maskingResult';
+import { canBeOrdinaryWord } from '../text/classifyWord';
 import type { Note } from '../text/Note';
 import { findPatternRanges } from '../text/ranges';
 import { hasNameCasing, listFoldedWords, listFollowingTokens, tokenize, type Token } from '../text/tokenize';
@@ -70,7 +71,9 @@ function differsByOneEdit(first: string, second: string): boolean {
 /** Matches "Anas", "Margret", "Xime" and initials. A listed name is left out: it can be another person's. */
 function isNameVariant(note: Note, token: Token, name: PatientName): boolean {
   const word = token.folded;
-  if (word.endsWith('s') && name.parts.has(word.slice(0, -1))) return note.isUncommonWord(token);
+  if (word.endsWith('s') && name.parts.has(word.slice(0, -1))) {
+    return note.isContentWord(token) && !canBeOrdinaryWord(word, note.language);
+  }
   if (note.getWordClass(token) !== 'unknown' || followsRelativeOrRole(token) || name.contactWords.has(word)) {
     return false;
   }

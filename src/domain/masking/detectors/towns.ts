@@ -26,10 +26,10 @@ const PLACE_CUES = new WordList(`
 const WEAK_PLACE_CUES = new WordList('to from of de para pra a no na do da desde');
 const NAME_PREFIXES = new WordList(`
   north south east west new port fort lake mount san santa santo sao vila villa rio jardim parque puerto
-  porto monte cerro sierra royal great upper lower`);
-const NAME_SUFFIXES = new WordList(
-  'city county falls springs heights beach creek valley bay hills park island',
-);
+  porto monte cerro sierra royal great upper lower virgen`);
+const NAME_SUFFIXES = new WordList(`
+  city county falls springs heights beach creek valley bay hills park island wells spa bridge sul norte sur
+  mar`);
 
 const TOWN_ENDING =
   /.{3}(?:ville|town|ton|burgh?|borough|bury|ford|field|wood|mouth|chester|shire|wick|dale|polis|landia)$/;
@@ -87,7 +87,8 @@ function findNextNameWord(note: Note, token: Token): Token | null {
   if (token.isCapitalized) return next.isCapitalized && !MONTHS.has(next.folded) ? next : null;
   const isNameWord =
     NAME_PREFIXES.has(token.folded) ||
-    (hasConnector ? note.isUncommonWord(next) : NAME_SUFFIXES.has(next.folded));
+    NAME_SUFFIXES.has(next.folded) ||
+    (hasConnector && note.isUncommonWord(next));
   return isNameWord ? next : null;
 }
 

@@ -34,6 +34,8 @@ export class Note {
     if (token.type !== 'word') return null;
     // The first half of "don't" or "won't".
     if (token.next.folded === 't' && /^['’]$/.test(token.next.separator)) return 'function';
+    // No list covers other scripts, so only a capital letter marks a name in them.
+    if (!token.isCapitalized && !/^[a-z]/.test(token.folded)) return 'ordinary';
     const wordClass = this.classesByWord.get(token.folded) ?? classifyWord(token.folded, this.language);
     this.classesByWord.set(token.folded, wordClass);
     const isNoun =

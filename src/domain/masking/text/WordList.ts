@@ -1,5 +1,5 @@
 /**
- * A set of folded words (see `foldWord`), parsed on first use so that importing a list costs nothing.
+ * A set of words, usually folded (see `foldWord`), parsed on first use so that importing a list costs nothing.
  * Whitespace separates entries, and an underscore joins the words of a phrase.
  */
 export class WordList {

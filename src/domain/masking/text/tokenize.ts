@@ -71,7 +71,8 @@ function createBoundary(): Token {
 function isAbbreviation(token: Token, followingSeparator: string): boolean {
   if (token.type !== 'word' || !ABBREVIATION_SEPARATOR.test(followingSeparator)) return false;
   if (token.text.length > 1) return ABBREVIATIONS.has(token.folded);
-  return followingSeparator.startsWith('/') || (token.isUpperCase && !/['’-]/.test(token.separator));
+  const endsLongerWord = token.previous.type !== 'boundary' && /^['’-]?$/.test(token.separator);
+  return followingSeparator.startsWith('/') || (token.isUpperCase && !endsLongerWord);
 }
 
 export function tokenize(text: string): Token[] {

@@ -5,9 +5,9 @@ export const STREET_SUFFIXES = new WordList(`
 
 /** Street suffixes that are common words in other senses. */
 export const AMBIGUOUS_STREET_SUFFIXES = new WordList(`
-  st dr drive way close court ct place pl square sq circle gardens grove row walk trail hill park rise view loop
-  parade green house mansions towers wharf quay bend pass run path point ridge heights alley plaza cove crossing
-  croft gate mount vale meadows fields cottages villas estate`);
+  st dr drive way close court ct place pl square sq circle gardens grove row walk trail hill park rise view
+  loop parade green house mansions towers wharf quay bend pass run path point ridge heights alley plaza cove
+  crossing croft gate mount vale meadows fields cottages villas estate ter terr cir trl cl gdns tce pde`);
 
 export const STREET_PREFIXES = new WordList(`
   rua avenida av avda travessa trav alameda praca estrada rodovia largo beco quadra calle carrera cra paseo

@@ -364,37 +364,38 @@ svetlana swami swapnil swara swarnalata swarup swassane sweta syble sydnee sydne
 sylvester sylvestre sylvia sylviane sylvie tabitha tad tade tadeo tadhg taha tahlia taina tais taiwo takeshi
 talia talita talon tamar tamara tami tamia tammy tamsin tancrede tanguy tania tanirika tanisha tanner
 tanushree tanushri tanvir tanya tapan tara tarcisio tari tariq tarun taryn tash tasha tate tati tatiana
-tatiane tatum tatyana taurean taurin tavares taya taylor teagan teca ted tegan tej tejas tejumola telly telma
-temidayo temitope tendai teo teodoro tere terence teresa tereza terezinha teri terrance terrell terrence terri
-terrill terry tertuliano tess tessie tete tevin thabo thad thaddeus thaina thais thalia thandi thanh thea
-thelma theo theodora theodore theodose theophile theophraste theresa therese theresia theron thiago thibault
-thibert thierry thomas thora thurman thuy tia tiago tiana tianna tiao tiara tierra tiffany tillman tilly tim
-timmothy timmy timoleon timoteo timothee timothy tina tiphaine titi titien titilayo titilope tito titus tobias
-tobiloba tobin toby tod todd toke toki tokunbo tolulope toluwalope toluwani toluwanimi tom tomas tomasa tomasz
-tomiloba tommie tommy tomoko tomori toney tonho toni toninho tonnin tono tony tonya tope torey torrance torrey
-toussaint tracey traci tracy trajan travis travon tre tremaine tremayne trent trenton tressa tressie treva
-trever trevion trevor trey tricia trilochan trilochana trilok trilokanath trilokesh triloki trini trinity
-trisha tristan tristian tristin triston troy trudie trycia trystan tuan tunde turner turold tushar twila txema
-tyler tyra tyree tyreek tyrel tyrell tyrese tyrique tyrone tyshawn tyson ubaldo ubirajara uche udai udit
-ujjawal ujjwal ulices ulises ulisses ulysse uma umang umar una unai upendra urbain uriah uriel urmila ursula
-ursule usha usman uttam uxia uzodimma vada vagner vaidehi vaijayanthi vaijayanti vaishnavi vaishno vaishvi
-valdeci valdemar valdete valdir valentim valentin valentina valentine valere valeria valerie valery vallie
-valquiria valter vance vanda vanderlei vanessa vania varalakshmi varun vasanti vasco vasudev vasudeva vasudha
-vasundhara vaughn veda vedang vedanga vedanshi velda vella velma velva vena venance venceslas vera verda
-verdie vergie verla verlie vern verna verner vernice vernie vernon verona veronica veronique vesta vianney vic
-vicenta vicente vicki vickie vicky victoire victor victoria victorien victorin vida vidal vidhur vidhya vidur
-vidya vigile vijay vikram viktor vilma vimal vimala vinay vince vincent vincenza vincenzo vinciane vinh vini
-vinicius vinnie viola violet violette virgie virgil virginia virginie vishnu vishwamitra vita vito vitor
-vitoria viva vivek vivian viviane vivianne vivien vivienne vlad vladimir vrinda vrund vyas wade wagner waino
-waldir waldo wale waleran walker wallace walter walton wanda wanderley wandrille wanjiru warley warren
-washington watson wava waylon wayne webster wei weldon wellington wen wendell wendy werner wesley westley
-weston whitney wilber wilbert wilbur wilburn wiley wilford wilfred wilfredo wilfrid wilhelm wilhelmine will
-willa willard william willie willis willow willy wilma wilmer wilson wilton winfield winifred winnifred winona
-winston winter wojciech woodrow wren wuraola wyatt wyman xander xavi xavier xaviere xenophon xiao ximena xin
-xiomara xochitl xzavier yaa yadira yael yago yakubu yamileth yan yaneth yango yanira yara yaretzi yasmeen
-yasmin yasmine yassin yaw yazmin yeison yejide yesenia yessenia yetunde yewande yi ying yoann yogendra yogesh
-yoginder yolanda yolande yosef yoshiko youssef ysaline yseult yui yuki yuna yuri yusuf yves yvette yvonne zac
-zach zachariah zacharie zachary zache zachery zack zackary zackery zahra zain zainab zak zakary zander zane
-zara zaria zayn ze zeca zechariah zelda zelia zella zelma zena zenaide zephirin zetta zeynep zezinha zezinho
-zhen zilda zion zita ziyanda zoe zoeva zoey zofia zoie zoila zola zora zoran zula zuleica zulema zuri
+tatiane tatum tatyana taurean taurin tavares taya taylor teagan teca ted teddy tegan tej tejas tejumola telly
+telma temidayo temitope tendai teo teodoro tere terence teresa tereza terezinha teri terrance terrell terrence
+terri terrill terry tertuliano tess tessie tete tevin thabo thad thaddeus thaina thais thalia thandi thanh
+thea thelma theo theodora theodore theodose theophile theophraste theresa therese theresia theron thiago
+thibault thibert thierry thomas thora thurman thuy tia tiago tiana tianna tiao tiara tierra tiffany tillman
+tilly tim timmothy timmy timoleon timoteo timothee timothy tina tiphaine titi titien titilayo titilope tito
+titus tobias tobiloba tobin toby tod todd toke toki tokunbo tolulope toluwalope toluwani toluwanimi tom tomas
+tomasa tomasz tomiloba tommie tommy tomoko tomori toney tonho toni toninho tonnin tono tony tonya tope torey
+torrance torrey toussaint tracey traci tracy trajan travis travon tre tremaine tremayne trent trenton tressa
+tressie treva trever trevion trevor trey tricia trilochan trilochana trilok trilokanath trilokesh triloki
+trini trinity trisha tristan tristian tristin triston troy trudie trycia trystan tuan tunde turner turold
+tushar twila txema tyler tyra tyree tyreek tyrel tyrell tyrese tyrique tyrone tyshawn tyson ubaldo ubirajara
+uche udai udit ujjawal ujjwal ulices ulises ulisses ulysse uma umang umar una unai upendra urbain uriah uriel
+urmila ursula ursule usha usman uttam uxia uzodimma vada vagner vaidehi vaijayanthi vaijayanti vaishnavi
+vaishno vaishvi valdeci valdemar valdete valdir valentim valentin valentina valentine valere valeria valerie
+valery vallie valquiria valter vance vanda vanderlei vanessa vania varalakshmi varun vasanti vasco vasudev
+vasudeva vasudha vasundhara vaughn veda vedang vedanga vedanshi velda vella velma velva vena venance venceslas
+vera verda verdie vergie verla verlie vern verna verner vernice vernie vernon verona veronica veronique vesta
+vianney vic vicenta vicente vicki vickie vicky victoire victor victoria victorien victorin vida vidal vidhur
+vidhya vidur vidya vigile vijay vikram viktor vilma vimal vimala vinay vince vincent vincenza vincenzo
+vinciane vinh vini vinicius vinnie viola violet violette virgie virgil virginia virginie vishnu vishwamitra
+vita vito vitor vitoria viva vivek vivian viviane vivianne vivien vivienne vlad vladimir vrinda vrund vyas
+wade wagner waino waldir waldo wale waleran walker wallace walter walton wanda wanderley wandrille wanjiru
+warley warren washington watson wava waylon wayne webster wei weldon wellington wen wendell wendy werner
+wesley westley weston whitney wilber wilbert wilbur wilburn wiley wilford wilfred wilfredo wilfrid wilhelm
+wilhelmine will willa willard william willie willis willow willy wilma wilmer wilson wilton winfield winifred
+winnifred winona winston winter wojciech woodrow wren wuraola wyatt wyman xander xavi xavier xaviere xenophon
+xiao ximena xin xiomara xochitl xzavier yaa yadira yael yago yakubu yamileth yan yaneth yango yanira yara
+yaretzi yasmeen yasmin yasmine yassin yaw yazmin yeison yejide yesenia yessenia yetunde yewande yi ying yoann
+yogendra yogesh yoginder yolanda yolande yosef yoshiko youssef ysaline yseult yui yuki yuna yuri yusuf yves
+yvette yvonne zac zach zachariah zacharie zachary zache zachery zack zackary zackery zahra zain zainab zak
+zakary zander zane zara zaria zayn ze zeca zechariah zelda zelia zella zelma zena zenaide zephirin zetta
+zeynep zezinha zezinho zhen zilda zion zita ziyanda zoe zoeva zoey zofia zoie zoila zola zora zoran zula
+zuleica zulema zuri
 `);

@@ -98,20 +98,24 @@ export const ROLES = new WordList(`
   supervisora advisor adviser foreman lead director owner client classmates colleagues teammate buddy pal
   girl boy guy lady bully interpreter physio doula chaplain senco psychiatry lecturer instructor trainer
   sitter babysitter encarregado encarregada gestor gestora lider amiguinho amiguinha coleguinha menina
-  menino rapaz moca padrino chico chica amante rep cellie cellmate parcero ingeniero`);
+  menino rapaz moca padrino chico chica amante rep cellie cellmate parcero ingeniero agiota vet preparador`);
 
 /** Verbs whose subject is usually a person. Regular past tenses are recognized by their ending. */
-export const PERSON_VERBS = new WordList(`
-  says said reports states feels felt thinks thought wants needs knows knew tells told asks came comes goes
-  went got gets took takes brought brings keeps kept left leaves made makes gave gives saw sees spoke speaks
-  met rang wrote sent found lost slept sleeps drinks drank drove drives lives works denies describes agrees
-  admits presents arrives attends seems appears looks likes loves hates worries believes calls texts yells
-  shouts blames refuses helps continues struggles remains recalls endorses has had is was does did doesn didn
-  isn wasn hasn won can cannot will would still also never always who
-  diz disse fala relata refere conta nega sente acha quer sabe chega veio vem vai foi esta ta estava tem teve
-  tinha fez faz traz trouxe mora trabalha segue apresenta continua nao ainda pede bebe liga
-  dice dijo refiere cuenta comenta relata niega siente cree quiere llega viene vino va fue estaba tiene tuvo
-  hizo hace trae trajo vive trabaja sigue acude presenta pide se le ha`);
+export const PERSON_VERBS: Record<NoteLanguage, WordList> = {
+  en: new WordList(`
+    says said reports states feels felt thinks thought wants needs knows knew tells told asks came comes goes
+    went got gets took takes brought brings keeps kept left leaves made makes gave gives saw sees spoke speaks
+    met rang wrote sent found lost slept sleeps drinks drank drove drives lives works denies describes agrees
+    admits presents arrives attends seems appears looks likes loves hates worries believes calls texts yells
+    shouts blames refuses helps continues struggles remains recalls endorses has had is was does did doesn didn
+    isn wasn hasn won can cannot will would still also never always who`),
+  pt: new WordList(`
+    diz disse fala relata refere conta nega sente acha quer sabe chega veio vem vai foi esta ta estava tem teve
+    tinha fez faz traz trouxe mora trabalha segue apresenta continua nao ainda pede bebe liga`),
+  es: new WordList(`
+    dice dijo refiere cuenta comenta relata niega siente cree quiere llega viene vino va fue estaba tiene tuvo
+    hizo hace trae trajo vive trabaja sigue acude presenta pide se le ha`),
+};
 
 /** Words whose object is usually a person. */
 export const PERSON_OBJECT_CUES = new WordList(`

@@ -31,13 +31,13 @@ amadurecer amaldicoar amamentar amanecer amante amar amargo amargura amarilla am
 amasar amassar ambidiestro ambiental ambiente ambiguo ambivalente ambulancia ameacar amedrontar amenaza
 amenazar amenizar americano amerindio amigo aminorar amistad amolecer amor amordacar amorfo amortecer
 amortiguar amortizar amplia ampliar amplificar amplio amputar anadir anaerobio analfabeto analisar analisis
-analizar analogo anaranjado anarquista anciano ancorar andaluz andar andino andorrano anemia anestesiar anexar
-anfibio anfitrion angariar angevino anglosajon angosto angulo angustia anhelar anhidro anillo animado animal
-animales animar animo aniquilar anisotropo aniversario ano anoche anomalo anonimo anotar ansiar ansiedad
-ansioso antecesor antecipar antepasado anterior anteriores antever antiaereo anticipar anticuado antigua
-antiguas antiguo antiguos antisubmarino antojo anuales anular anunciar apaciguar apagar apaisado apalpar
-apanhar aparar aparato aparecer aparente apartamento apartar apatia apaziguar apego apelar apellido apenas
-aperfeicoar apertar apetecer apetito apilar apimentar apitar aplacar aplastar aplaudir aplazar aplicar
+analizar analogo anaranjado anarquista anciano ancorar anda andaluz andar andino andorrano anemia anestesiar
+anexar anfibio anfitrion angariar angevino anglosajon angosto angulo angustia anhelar anhidro anillo animado
+animal animales animar animo aniquilar anisotropo aniversario ano anoche anomalo anonimo anotar ansiar
+ansiedad ansioso antecesor antecipar antepasado anterior anteriores antever antiaereo anticipar anticuado
+antigua antiguas antiguo antiguos antisubmarino antojo anuales anular anunciar apaciguar apagar apaisado
+apalpar apanhar aparar aparato aparecer aparente apartamento apartar apatia apaziguar apego apelar apellido
+apenas aperfeicoar apertar apetecer apetito apilar apimentar apitar aplacar aplastar aplaudir aplazar aplicar
 apocrifo apocrifos apodo apodrecer apoiar apontar aportar aposentar apostar apoyar apoyo apreciar apreender
 aprender apresentar apressar apresurar apretar aprieta aprimorar aprisionar aprobar aprofundar aprontar
 aprovar aprovechar aproveitar aprox aproximar apuesta apuesto apunhalar apuntalar apuntar apurar apuro aquecer
@@ -67,8 +67,8 @@ benefactor beneficiar beneficio benevolo benigno beocio berberisco bereber berli
 biblioteca bicho bicicleta bielorruso bienestar bienvenido bifido bilbaino billete binaria bipedo birmano
 bisbilhotar bizarro blanca blancas blanco blancos blancuzco blando blanquear blanquecino blasfemar blefar
 bloquear bloqueo boca bocado bocejar bochorno boda bogotano bohemio boicotar bolsa bolsillo bombardear bombear
-bonito booleano bordar borde borgonon borrachera borracho borrar borrifar bosnio bosque bostezo bote botella
-botellon bovino branquear bravo brazo breve brigar brilhar brillante brillar brincar brindar britanica
+bonita bonito booleano bordar borde borgonon borrachera borracho borrar borrifar bosnio bosque bostezo bote
+botella botellon bovino branquear bravo brazo breve brigar brilhar brillante brillar brincar brindar britanica
 britanicas britanico britanicos britano broma bronca bronzear brotar brote brusco bruscos bucear buenas bueno
 buenos bulgaro bulto burbuja burgues burla burlar burlon buscar busqueda buzinar caballero caballo cabello
 cabeza cabo cabra cadastrar cadaver cadena caducar caducifolio caduco cae caer cafe caida caigo caja cajon
@@ -94,21 +94,21 @@ clarear clarificar claro clase clasica clasico clasificar classificar clausurar 
 clinica clorado coagir coagular cobarde cobrar cobrir cobro cocaina coche cocina cocinar codificar codo
 coexistir coger cognitivo coherente coincidir cojin cola colaborar colapsar colchon cole coleccionar
 colecionar colectivo colector colega colegio coletar colgar colher colico colidir coligir colmar colocar
-colombiano colombino colonial colonizar color colorear colorido colorir columna comandante comandar comando
-comarcano combater combatir combinar combustible comecar comedor comemorar comentar comentario comenzar comer
-comercial comerciales comercializar comerciante comerciar cometer comida comienza comienzo comisaria comodo
-compaginar companero compania comparar comparecer compartilhar compartir compensar competir compilar complacer
-compleja complejo complementar completa completar completo complicado complicar componer compor comportar
-compostelano compra comprar compreender comprender comprimir comprobar comprometer compromiso comprovar
-computar comun comunes comungar comunicar comunion comunista comutar concavo conceber concebir conceder
-concejales concentrar concertar concienciar concienzudo conciliar concluir concordar concorrer concretar
-concretizar concreto concurrir condena condenar condizer conduce conducir conducta conductor conductual
-conduzir conectar conexo confeccionar conferir confesar confessar confianza confiar confiesa configurar
-confinar confirmar confiscar conflicto conformar conforme confortar confraternizar confrontar confundir
-confuso congelar congratular congregar conhecer conjugar conjunto conjurar conllevar conmemorar conmovedor
-conmover conocer conocido conquistar consabido consagrar consanguineo consciente consecuencia conseguir
-consejo consentir consertar conservador conservar considerable considerar consigna consignar consigue
-consistente consistir consolar consolidar conspicuo conspirar constante constantes constar constatar
+colombiano colombino colon colonial colonizar color colorear colorido colorir columna comandante comandar
+comando comarcano combater combatir combinar combustible comecar comedor comemorar comentar comentario
+comenzar comer comercial comerciales comercializar comerciante comerciar cometer comida comienza comienzo
+comisaria comodo compaginar companero compania comparar comparecer compartilhar compartir compensar competir
+compilar complacer compleja complejo complementar completa completar completo complicado complicar componer
+compor comportar compostelano compra comprar compreender comprender comprimir comprobar comprometer compromiso
+comprovar computar comun comunes comungar comunicar comunion comunista comutar concavo conceber concebir
+conceder concejales concentrar concertar concienciar concienzudo conciliar concluir concordar concorrer
+concretar concretizar concreto concurrir condena condenar condizer conduce conducir conducta conductor
+conductual conduzir conectar conexo confeccionar conferir confesar confessar confianza confiar confiesa
+configurar confinar confirmar confiscar conflicto conformar conforme confortar confraternizar confrontar
+confundir confuso congelar congratular congregar conhecer conjugar conjunto conjurar conllevar conmemorar
+conmovedor conmover conocer conocido conquistar consabido consagrar consanguineo consciente consecuencia
+conseguir consejo consentir consertar conservador conservar considerable considerar consigna consignar
+consigue consistente consistir consolar consolidar conspicuo conspirar constante constantes constar constatar
 constitucional constituir constranger constrictor construir consuelo consulta consultar consultor consultorio
 consumar consumir consumo contabilizar contable contactar contacto contaminar contar contatar contemplar
 contener contenido contento conter contestar contexto contiguo continental continua continuar continuo conto
@@ -130,47 +130,47 @@ cuspir custar custear custodia custodiar custodio da daba dan danar dancar dando
 datilografar dato dcha deambular debater debatir deber deberes debil debilitar decada decadas decano decapitar
 decepcionar decia decidir decidirse deciduo decifrar decir declarar declinar decodificar decolar decompor
 decorar decorrer decrescer decretar dedicar dedo deducir deduzir defecar defender defensa defensor deficit
-defiende definhar definir definitiva deformar defraudar degradar degustar deitar deixar dejar delante delatar
-delegar deletar delgada delgadas delgado deliberar delicada delicadas delicado delimitar delinear delta
-demanda demandar demasiado demitir democratizar demoler demolir demonstrar demorar demostrar demuestra denegar
-denegrir denominar denticulado dentista dentro denuncia denunciar deparar departamento depender depilar
-deportar deporte deportivas deportivo depositar deposito depredador depresivo deprimir depurar derecha derecho
-derivar derogar derramar derreter derretir derribar derrocar derrota derrotar derrubar desabafar desabar
-desabotoar desabrochar desacelerar desacreditar desactivar desafiar desafortunado desagradar desagradecer
-desahogar desahucio desalentar desalojar desamarrar desanimar desanuviar desaparecer desapercibido desapertar
-desapontar desaprovechar desarmar desarrollar desarrollo desastre desatar desativar desayunar desayuno
-desbaratar desbloquear desbordar descalzo descansar descanso descarga descargar descarregar descartar
-descascar descender descentralizar descer descifrar descobrir descolar descomponer desconectar desconfiar
-descongelar desconocer desconocido desconsiderar descontar descontento descontrair descontrol descrever
-describir descubrir descuidado descuidar descuido desculpar desdichado desdobrar desear desechar desejar
-desembaracar desembarcar desembocar desembolsar desembrulhar desempacotar desempenar desempenhar desempleado
-desencadear desencadenar desencorajar desenhar desenmascarar desenrolar desenterrar desentranar desenvolver
-deseo desertar desesperanza desesperar desestabilizar desestimar desfazer desfilar desfrutar desgana desgaste
-deshacer deshonesto desierto designar desiludir desimpedir desinstalar desintegrar desistir desligar deslizar
-deslocar deslumbrar desmaiar desmantelar desmarcar desmascarar desmayo desmembrar desmentir desmontar
-desmoronar desnudar desnudo desobedecer desocupar desonrar desorden desordenado desovar despachar despacho
-despedir despegar despejar despender desperdicar desperdiciar despertar despiadado despide despidieron despido
-despierta despierto despir despistar desplazar despreciar desprecio desprevenido desprezar desprovisto
-desrespeitar destacar destilar destinar destino destituir destrancar destravar destrozar destructor destruir
-desvalido desvalorizar desvelar desvendar desviar detalhar detallar detalle detectar detener deteriorar
-determinar detestar detonante detonar detras deuda devastar devolver devorar devoto devuelve di dia diabetes
-diafano diagnosticar diagnostico dialogar dialogo diario diarrea dibujante dibujar dibujo dice dicen dicho
-diciendo dictar diente dieron diestro dieta difamar diferenciar diferente diferentes diferir dificil dificiles
-dificultar difundir difunto difuso difusor diga digerir digital digitalizar digitar digo dije dijeron dijo
-dilucidar diluir dimensionar diminuir diminuto dimitir dinamizar dinero dio diocesano dios diplomado diputado
-direccion directa directo director dirigir dirimir discapacitado discar discernir disciplinar discordar
-discreto discriminar disculpar discursar discurso discutir disenar disfarcar disfrazar disfrutar disgustar
-disgusto disimular disipar disjunto disminuir disolver disparar dispensar dispersar disperso disponer
-disponible disponibles dispor dispositivo dispuest dispuesto disputa disputar dissecar disseminar dissimular
-dissipar dissociar dissolver dissuadir distancia distinguir distinta distintas distinto distintos distorcer
-distorsionar distraer distrair distribuir disuadir diurno divergir diversas diversificar diverso diversos
-divertido divertir dividir divino divorciar divorcio divulgar dizimar doblar doble dobrar doctor documental
-documentar documento doler dolor dolores dolorido domesticar domicilio dominante dominar donante dormido
-dormir dormitorio dosis doy drama drenar droga drogar ducha duchar duda dudar duele duelen duelo dueno duerme
-duermo dulce dulzon duplicar durar durmiendo durmio duro duvidar dx echar eclosionar economia economica
-economicas economico economicos economizar edad edificar edificio editar editor editorial educar efectiva
-efecto efectuar efetuar eficaz efimero egipcio egoista eh ejecutar ejecutivo ejemplo ejercer ejercicio
-ejercitar ejetar elaborar elector electoral electrica electrico electrofilo electronica electronico
+defiende definhar definir definitiva deformar defraudar degradar degustar deitar deixar deja dejar delante
+delatar delegar deletar delgada delgadas delgado deliberar delicada delicadas delicado delimitar delinear
+delta demanda demandar demasiado demitir democratizar demoler demolir demonstrar demorar demostrar demuestra
+denegar denegrir denominar denticulado dentista dentro denuncia denunciar deparar departamento depender
+depilar deportar deporte deportivas deportivo depositar deposito depredador depresivo deprimir depurar derecha
+derecho derivar derogar derramar derreter derretir derribar derrocar derrota derrotar derrubar desabafar
+desabar desabotoar desabrochar desacelerar desacreditar desactivar desafiar desafortunado desagradar
+desagradecer desahogar desahucio desalentar desalojar desamarrar desanimar desanuviar desaparecer
+desapercibido desapertar desapontar desaprovechar desarmar desarrollar desarrollo desastre desatar desativar
+desayunar desayuno desbaratar desbloquear desbordar descalzo descansar descanso descarga descargar descarregar
+descartar descascar descender descentralizar descer descifrar descobrir descolar descomponer desconectar
+desconfiar descongelar desconocer desconocido desconsiderar descontar descontento descontrair descontrol
+descrever describir descubrir descuidado descuidar descuido desculpar desdichado desdobrar desear desechar
+desejar desembaracar desembarcar desembocar desembolsar desembrulhar desempacotar desempenar desempenhar
+desempleado desencadear desencadenar desencorajar desenhar desenmascarar desenrolar desenterrar desentranar
+desenvolver deseo desertar desesperanza desesperar desestabilizar desestimar desfazer desfilar desfrutar
+desgana desgaste deshacer deshonesto desierto designar desiludir desimpedir desinstalar desintegrar desistir
+desligar deslizar deslocar deslumbrar desmaiar desmantelar desmarcar desmascarar desmayo desmembrar desmentir
+desmontar desmoronar desnudar desnudo desobedecer desocupar desonrar desorden desordenado desovar despachar
+despacho despedir despegar despejar despender desperdicar desperdiciar despertar despiadado despide
+despidieron despido despierta despierto despir despistar desplazar despreciar desprecio desprevenido desprezar
+desprovisto desrespeitar destacar destilar destinar destino destituir destrancar destravar destrozar
+destructor destruir desvalido desvalorizar desvelar desvendar desviar detalhar detallar detalle detectar
+detener deteriorar determinar detestar detonante detonar detras deuda devastar devolver devorar devoto
+devuelve di dia diabetes diafano diagnosticar diagnostico dialogar dialogo diario diarrea dibujante dibujar
+dibujo dice dicen dicho diciendo dictar diente dieron diestro dieta difamar diferenciar diferente diferentes
+diferir dificil dificiles dificultar difundir difunto difuso difusor diga digerir digital digitalizar digitar
+digo dije dijeron dijo dilucidar diluir dimensionar diminuir diminuto dimitir dinamizar dinero dio diocesano
+dios diplomado diputado direccion directa directo director dirigir dirimir discapacitado discar discernir
+disciplinar discordar discreto discriminar disculpar discursar discurso discutir disenar disfarcar disfrazar
+disfrutar disgustar disgusto disimular disipar disjunto disminuir disolver disparar dispensar dispersar
+disperso disponer disponible disponibles dispor dispositivo dispuest dispuesto disputa disputar dissecar
+disseminar dissimular dissipar dissociar dissolver dissuadir distancia distinguir distinta distintas distinto
+distintos distorcer distorsionar distraer distrair distribuir disuadir diurno divergir diversas diversificar
+diverso diversos divertido divertir dividir divino divorciar divorcio divulgar dizimar doblar doble dobrar
+doctor documental documentar documento doler dolor dolores dolorido domesticar domicilio dominante dominar
+donante dormido dormir dormitorio dosis doy drama drenar droga drogar ducha duchar duda dudar duele duelen
+duelo dueno duerme duermo dulce dulzon duplicar duran durar durmiendo durmio duro duvidar dx echar eclosionar
+economia economica economicas economico economicos economizar edad edificar edificio editar editor editorial
+educar efectiva efecto efectuar efetuar eficaz efimero egipcio egoista eh ejecutar ejecutivo ejemplo ejercer
+ejercicio ejercitar ejetar elaborar elector electoral electrica electrico electrofilo electronica electronico
 electronicos eleger elegir elevado elevar elige eliminar elogiar elucidar eludir emagrecer embajada embalar
 embalsamar embaracar embarazada embarazado embarazo embarcar embebedar embeber embelezar embellecer
 emborrachar embrulhar emendar emergencia emerger emergir emigrar emisor emitir emocional empacotar empaquetar
@@ -209,45 +209,45 @@ evidenciar evidente evitar evocar evolucion evolucionar evoluir exacerbar exacta
 examinar excavar exceder excelente excelso exceso excitar excluir excretor excusa executar exemplificar exento
 exercer exercitar exhausto exhibir exhortar exhumar exibir exigente exigir exiguo eximir existente existentes
 existir exito exogeno exonerar exorcizar exortar expandir expareja expectativa expediente expedir expelir
-experiencia experienciar experimental experimentar experto expiar expirar explicar explodir explorar explotar
-exponer exportar expresar expreso expressar exprimir expulsar extender extendido extensa extenso exterior
-exteriores exterminar externa externo externos extinguir extinto extirpar extorquir extractor extraditar
-extraer extrair extranar extranjera extranjeras extranjeros extrano extrapolar extraterrestre extrema extremo
-extrinseco extrovertido exumar fabrica fabricante fabricar fabricas fachada facil facilitar factor factura
-facturar facultad facultar falecer falhar fallar fallecer fallo falsear falsificar falso falta faltar familia
-familiar familiarizar famosa famosas famoso famosos fantasia fantasiar fantasma farejar faringeo farmaceutico
-farmacia farmaco faro fasciculado fascinar fase fatal fatiga faturar favor favorable favorecer fe fecha fechar
-fecundo federal felicitar felino feliz femenina femenino feo feria fermentar ferrar ferreo fertil fertilizar
-ferver festejar festival festivales festivo fetido fibrados ficha ficticias ficticios fidedigno fiebre fieles
-fiesta figura figurar fijar fijo fila filial filipino filmar filosofo filtrar fin final finales finalizar
-financiar financiero financieros finde fingir firma firmar fiscalizar fisica fisicas fisico flamenco flamigero
-flecha flertar flexionar flexivo flojo flor florecer flores florescer florido florir fluctuar flujo flutuar
-fobia focalizar foco fofocar folclorica folhear folleto fomentar fondo forcar forjar forma formal formalizar
-formar formatar formular formulario fornecer fornicar fornido fortalecer fortaleza fortificar forzar foto
-fotografar fracasar fracaso fracassar francesa francesas franceses franciscano frase fraterno fraudulento
-frecuente frecuentes fregar frenar frente frequentar frio frisar frison fritar frivolo frontera frotar
-frugivoro frustrar fruta fuego fuente fuentes fuera fuerte fuertes fuerza fumar funcional funcionar
-fundamental fundamentales fundamentar fundar fundir funeral funesto furia furtar fusionar futbol futura futuro
-fuzilar gaditano gaguejar gallego galorromano gana ganar ganhar garaje garantir garantizar garganta gascon
-gastar gasto gastritis gatear gato gaucho gelido gemelo general generales generalizar generar genesis genetica
-gente genuino geografica gerenciar gerente germano germinar gestionar gesto gestor gigante gimnasia gimnasio
-gitano glabro glauco global gloria glorificar gluteo gobernante gobernar gobierno golosina golpe golpear gordo
-gorra gostar gotear governar grabar gracia grado gradual graduar gramatica grampear gran granadino grande
-grandes granizar grasiento gravar grave graves grecolatino grecorromano grelhar griega grieta grifo gripe gris
-gritar grito grosero grueso grunir grupo guagua guante guardado guardar guarderia guardia guardian
-guatemalteco guerra guerrear guerrero guerrillera guia guiar guinchar guion guipuzcoano gustar gusto habana
-habilidad habilitar habitacion habitar habitat habito habitual habituales habituar hablar hacer haga hago
-hallar halofilo halogeno hambre hambriento hara hare harmonizar harto hebreo hechicero hecho helado heleno
-herbivoro herdar heredar herencia herida herir hermana hermano herramienta hervir hesitar heterodoxo
-heterogeneo hibernar hibrido hice hicieron hicimos hidratar hidrofilo hierro higado higiene hijo hilo himmler
-hipnotizar hipoteca hipotecar hirsuto hispano hispanorromano historia historica historicas historico
-historicos hizo hocicudo hogar hoja hombre hombro homenagear homofono homogeneo homologo homonimo honesto
-honrar hora horario horizontal horizonte hormigueo hormona horrendo horrible hospedar hospital hospitales
-hotel huelga huerfano hueso huevo hugonote huida huir humana humanas humanizar humano humanos humedo humilhar
-humillar humor hundir hungaro huracanado husmear huye iba ida idea ideales identificar idioma idolatrar idoneo
-iglesia ignorar igual igualar iguales ilegitimo ilimitada ilimitado ilirio iludir iluminar ilusion ilustrar
-ilustre ilustres imagen imaginar imigrar imitar impactar impacto impartir impedir imperial implantar
-implementar implicar implodir implorar imponer importante importantes importar importunar imposible
+experiencia experienciar experimental experimentar experimento experto expiar expirar explicar explodir
+explorar explotar exponer exportar expresar expreso expressar exprimir expulsar extender extendido extensa
+extenso exterior exteriores exterminar externa externo externos extinguir extinto extirpar extorquir extractor
+extraditar extraer extrair extranar extranjera extranjeras extranjeros extrano extrapolar extraterrestre
+extrema extremo extrinseco extrovertido exumar fabrica fabricante fabricar fabricas fachada facil facilitar
+factor factura facturar facultad facultar falecer falhar fallar fallecer fallo falsear falsificar falso falta
+faltar familia familiar familiarizar famosa famosas famoso famosos fantasia fantasiar fantasma farejar
+faringeo farmaceutico farmacia farmaco faro fasciculado fascinar fase fatal fatiga faturar favor favorable
+favorecer fe fecha fechar fecundo federal felicitar felino feliz femenina femenino feo feria fermentar ferrar
+ferreo fertil fertilizar ferver festejar festival festivales festivo fetido fibrados ficha ficticias ficticios
+fidedigno fiebre fieles fiesta figura figurar fijar fijo fila filial filipino filmar filosofo filtrar fin
+final finales finalizar financiar financiero financieros finde fingir firma firmar fiscalizar fisica fisicas
+fisico flamenco flamigero flecha flertar flexionar flexivo flojo flor florecer flores florescer florido florir
+fluctuar flujo flutuar fobia focalizar foco fofocar folclorica folhear folleto fomentar fondo forcar forjar
+forma formal formalizar formar formatar formular formulario fornecer fornicar fornido fortalecer fortaleza
+fortificar forzar foto fotografar fracasar fracaso fracassar francesa francesas franceses franciscano frase
+fraterno fraudulento frecuente frecuentes fregar frenar frente frequentar frio frisar frison fritar frivolo
+frontera frotar frugivoro frustrar fruta fuego fuente fuentes fuera fuerte fuertes fuerza fumar funcional
+funcionar fundamental fundamentales fundamentar fundar fundir funeral funesto furia furtar fusionar futbol
+futura futuro fuzilar gaditano gaguejar gallego galorromano gana ganar ganhar garaje garantir garantizar
+garganta gascon gastar gasto gastritis gatear gato gaucho gelido gemelo general generales generalizar generar
+genesis genetica gente genuino geografica gerenciar gerente germano germinar gestionar gesto gestor gigante
+gimnasia gimnasio gitano glabro glauco global gloria glorificar gluteo gobernante gobernar gobierno golosina
+golpe golpear gordo gorra gostar gotear governar grabar gracia grado gradual graduar gramatica grampear gran
+granadino grande grandes granizar grasiento gravar grave graves grecolatino grecorromano grelhar griega grieta
+grifo gripe gris gritar grito grosero grueso grunir grupo guagua guante guarda guardado guardar guarderia
+guardia guardian guatemalteco guerra guerrear guerrero guerrillera guia guiar guinchar guion guipuzcoano
+gustar gusto habana habilidad habilitar habitacion habitar habitat habito habitual habituales habituar hablar
+hacer haga hago hallar halofilo halogeno hambre hambriento hara hare harmonizar harto hebreo hechicero hecho
+helado heleno herbivoro herdar heredar herencia herida herir hermana hermano herramienta hervir hesitar
+heterodoxo heterogeneo hibernar hibrido hice hicieron hicimos hidratar hidrofilo hierro higado higiene hijo
+hilo himmler hipnotizar hipoteca hipotecar hirsuto hispano hispanorromano historia historica historicas
+historico historicos hizo hocicudo hogar hoja hombre hombro homenagear homofono homogeneo homologo homonimo
+honesto honrar hora horario horizontal horizonte hormigueo hormona horrendo horrible hospedar hospital
+hospitales hotel huelga huerfano hueso huevo hugonote huida huir humana humanas humanizar humano humanos
+humedo humilhar humillar humor hundir hungaro huracanado husmear huye iba ida idea ideales identificar idioma
+idolatrar idoneo iglesia ignorar igual igualar iguales ilegitimo ilimitada ilimitado ilirio iludir iluminar
+ilusion ilustrar ilustre ilustres imagen imaginar imigrar imitar impactar impacto impartir impedir imperial
+implantar implementar implicar implodir implorar imponer importante importantes importar importunar imposible
 impresionar impresor impressionar imprevisto imprimir impropio improvisar impugnar impulsar impulsionar
 impulsivo impulso impulsor impuro imputar inacabada inacabado inadecuada inadecuado inadvertido inalar
 inalterado inanimado inapropiado inaugurar incapacitar incapaz incendiar incendio incentivar incentivo inchar
@@ -290,53 +290,53 @@ llueve lluvia lobulado local locales localizar loco locomotor locura logopeda lo
 louvar lubrificar luces luchar lucido lucrar lugar lujo luna lusitano luterano luto luxemburgues luz macabro
 macedonio machucar madera maderero madre madrugada madurar maduro maestro magnetico magoar mal malayo maldecir
 malestar maleta malevolo malgastar malhar maligno mallorquin malo maltes maltratar maltrato maltrecho malvada
-malvado malversar mama mamifero manana mancar mancha manchar manchego mandar mandarin mandibula mando manejar
-manejo manera mania manifestar manifiesto maniobrar manipular mano manobrar manta mantener manter mantiene
-mantuvo manual manuelino manufacturero manusear manzana mapa maquillaje maquillar maquina maquinaria mar
-maragato marca marcar marcha marchar marco marcos mareo margen marginalizar marido marihuana marina marino
-marinos maritimo marque martelar mascar mascara mascarar mascota masculino masiva massacrar massagear masticar
-mastigar mata matar matematica matematicas matematico materia material materiales materializar materno
-matricular matrimonio matutino mauritano maxima maximizar maximo mayor mayores mayoria mecanico mediano mediar
-medicamento medicar medico medida medieval medio mediodia medir meditar mejilla mejor mejorar mejores mejoria
-melhorar membrana memoria memorizar mencionar mendigar menester menor menores menoscabar menospreciar
-menosprezar mensaje mensual mental mente mentir mentira menudo mercado merecer merendar mergulhar meridional
-merienda merovingio mes mesa mesclar meta metafora metales meter metodo metro metropolitana metropolitano
-mexicana mexicano mezcla mezclar mezquino miedo miembro miente migrar milagro milagros milanes miles militar
-militares mina minas minera mineral minerales minima minimizar minimo ministrar minorar minuto mirada mirar
-misero mismas mismos misogino misturar mitad mitigar mixteco mixtilineo mixto mobilizar mochila moda modelar
-modelo moderado moderar moderna modernas modernizar moderno modernos modificar modo modular moldar moldavo
-moldear molestar molesto molhar momento moneda monitorar monitorizar mono monocromo monogamo monopolizar
-monotono montana montanes montar monte montes montevideano monton mora morado moraton morbido morder moreno
-moribundo morir morisco mormon morrer moruno mostrar motivar motivo moto mover moverse movil movilizar
-movimentar mudanza mudar mudo mueble muebles muela muere muerte muerto muestra mueve mujer mulato multa multar
-multiple multiples multiplicar multiplo mundano mundial mundo muneca municipal municipales murchar murio
-murmurar muro muscular musculo musica musical musicales musico musicologo musulman mutilar nacer nacimiento
-nacional nacionales nacionalizar nadar namorar napolitano nariz narrar nascer natural naturales nausea naval
-navegar naviero nazareno necesaria necesarias necesario necesarios necesitar necessitar nefasto negar negativa
-negativo negligenciar negociar negocio negro negros negruzco neogranadino neolitico neoyorquino nervio
-nervioso neumatico neutralizar neutro nevera niebla niega nieto nieve nieves nino nintendo nitido nitrogenado
-nivel nivelar nobles noche nocivo nocturno nomada nomadas nombrado nombrar nombre nomear nomina norcoreano
-norma normal normales normalizar normando noroeste norte noruego nostalgia nota notable notables notar noticia
-notificar novato novedad novio nube nuca nucleado nuclear nucleares nucleofilo nudo nuera nuevas nuevo nuevos
-numero numerosas numerosos nutrir obedecer objetar objetivo objeto oblicuo obligar oblongo obra obrero obrigar
-obsceno obscurecer obscuro observar obsesivo obsoleto obstaculizar obstar obstruir obtener obtuso obviar
-ocasionar occidental occidentales occitano ochavado ocio ocorrer ocultar oculto ocupar ocurrir odiar odio
-ofender oferecer oferta oficial oficiales oficina ofrecer ofuscar oido oir ojeras ojo ola oler olla olor
-olvidar olvidarse olvido omitir omnivoro onda operar operativo opinar oponente oponer oportunidad oportuno
-oposicion opositor opresor oprimir optimizar optimo opuesto opulento orbitales orden ordenado ordenador
-ordenar ordenhar organizar orgullo orgulloso oriental orientales orientar origen original originales originar
-orina oriundo orquestrar ortodoxo oscilar oscura oscurecer oscuro ostentar otimizar otomano otono otorgar
-oviparo ovoideo oye pac paciencia paciente pacificar pacifico pactar pacto padecer padre padronizar pagano
-pagar pagina pago pairar pais palabra palaciego palatino palestino paliar palido paliza palma palmero pampeano
-pan panal panico pantalla pantalon panuelo papa papel paquete parabenizar parada parafrasear paraguayo
-paralelo paralisar paralisis paralizar parar parcial pardusco parecer pared paredes pareja parejo parisino
-paro parpadear parque parte participar particular particulares partida partido partilhar partir partisano
-parto pasado pasajero pasar pasear paseo pasillo pasivo pasmar paso passar passear pastar pastilla pasto
-patear patente patentear paterno patinar patio patogeno patrio patrocinar patron patrulhar paulino pausa pauta
-pautar paz pecado pecho peculiar pedalar pedir pedunculado pegar peidar peinar pelea pelear pelejar pelicula
-peligro pelirrojo pellizcar pelo peludo pena penalizar pendiente pendulo pendurar penetrar penhorar pensar
-pension pentamero pentear penultimo peor pequena pequenas pequeno pequenos perceber percibir percorrer perder
-perdida perdoar perdon perdonar perdurar perecer peregrino pereza perfeccionar perfecto perfil perfilar
+malvado malversar mama mamifero manana mancar mancha manchar manchego mandan mandar mandarin mandibula mando
+manejar manejo manera mania manifestar manifiesto maniobrar manipular mano manobrar manta mantener manter
+mantiene mantuvo manual manuelino manufacturero manusear manzana mapa maquillaje maquillar maquina maquinaria
+mar maragato marca marcar marcha marchar marco marcos mareo margen marginalizar marido marihuana marina marino
+marinos maritimo marque marques martelar mascar mascara mascarar mascota masculino masiva massacrar massagear
+masticar mastigar mata matar matematica matematicas matematico materia material materiales materializar
+materno matricular matrimonio matriz matutino mauritano maxima maximizar maximo mayor mayores mayoria mecanico
+mediano mediar medicamento medicar medico medida medieval medio mediodia medir meditar mejilla mejor mejorar
+mejores mejoria melhorar membrana memoria memorizar mencionar mendigar menester menor menores menoscabar
+menospreciar menosprezar mensaje mensual mental mente mentir mentira menudo mercado merecer merendar mergulhar
+meridional merienda merovingio mes mesa mesclar meta metafora metales meter metodo metro metropolitana
+metropolitano mexicana mexicano mezcla mezclar mezquino miedo miembro miente migrar milagro milagros milanes
+miles militar militares mina minas minera mineral minerales minima minimizar minimo ministrar minorar minuto
+mira mirada mirar misero mismas mismos misogino misturar mitad mitigar mixteco mixtilineo mixto mobilizar
+mochila moda modelar modelo moderado moderar moderna modernas modernizar moderno modernos modificar modo
+modular moldar moldavo moldear molestar molesto molhar momento moneda monitorar monitorizar mono monocromo
+monogamo monopolizar monotono montana montanes montar monte montes montevideano monton mora morado moraton
+morbido morder moreno moribundo morir morisco mormon morrer moruno mostrar motivar motivo moto mover moverse
+movil movilizar movimentar mudanza mudar mudo mueble muebles muela muere muerte muerto muestra mueve mujer
+mulato multa multar multiple multiples multiplicar multiplo mundano mundial mundo muneca municipal municipales
+murchar murio murmurar muro muscular musculo musica musical musicales musico musicologo musulman mutilar nacer
+nacimiento nacional nacionales nacionalizar nadar namorar napolitano nariz narrar nascer natural naturales
+nausea naval navegar naviero nazareno necesaria necesarias necesario necesarios necesitar necessitar nefasto
+negar negativa negativo negligenciar negociar negocio negro negros negruzco neogranadino neolitico neoyorquino
+nervio nervioso neumatico neutralizar neutro nevera niebla niega nieto nieve nieves nino nintendo nitido
+nitrogenado nivel nivelar nobles noche nocivo nocturno nomada nomadas nombrado nombrar nombre nomear nomina
+norcoreano norma normal normales normalizar normando noroeste norte noruego nostalgia nota notable notables
+notar noticia notificar novato novedad novio nube nuca nucleado nuclear nucleares nucleofilo nudo nuera nuevas
+nuevo nuevos numero numerosas numerosos nutrir obedecer objetar objetivo objeto oblicuo obligar oblongo obra
+obrero obrigar obsceno obscurecer obscuro observar obsesivo obsoleto obstaculizar obstar obstruir obtener
+obtuso obviar ocasionar occidental occidentales occitano ochavado ocio ocorrer ocultar oculto ocupar ocurrir
+odiar odie odio ofender oferecer oferta oficial oficiales oficina ofrecer ofuscar oido oir ojeras ojo ola oler
+olla olor olvidar olvidarse olvido omitir omnivoro onda operar operativo opinar oponente oponer oportunidad
+oportuno oposicion opositor opresor oprimir optimizar optimo opuesto opulento orbitales orden ordenado
+ordenador ordenar ordenhar organizar orgullo orgulloso oriental orientales orientar origen original originales
+originar orina oriundo orquestrar ortodoxo oscilar oscura oscurecer oscuro ostentar otimizar otomano otono
+otorgar oviparo ovoideo oye pac paciencia paciente pacificar pacifico pactar pacto padecer padre padronizar
+pagan pagano pagar pagina pago pairar pais palabra palaciego palatino palestino paliar palido paliza palma
+palmero pampeano pan panal panico pantalla pantalon panuelo papa papel paquete parabenizar parada parafrasear
+paraguayo paralelo paralisar paralisis paralizar parar parcial pardusco parecer pared paredes pareja parejo
+parisino paro parpadear parque parte participar particular particulares partida partido partilhar partir
+partisano parto pasado pasajero pasar pasear paseo pasillo pasivo pasmar paso passar passear pastar pastilla
+pasto patear patente patentear paterno patinar patio patogeno patrio patrocinar patron patrulhar paulino pausa
+pauta pautar paz pecado pecho peculiar pedalar pedir pedunculado pegar peidar peinar pelea pelear pelejar
+pelicula peligro pelirrojo pellizcar pelo peludo pena penalizar pendiente pendulo pendurar penetrar penhorar
+pensar pension pentamero pentear penultimo peor pequena pequenas pequeno pequenos perceber percibir percorrer
+perder perdida perdoar perdon perdonar perdurar perecer peregrino pereza perfeccionar perfecto perfil perfilar
 perforar perfurar perguntar periodico periodo perjudicar perlado permanecer permanente permiso permitir
 perpetuar perpetuo perplejo perro perseguir perseverar persiana persistir persona personal personales
 personalizar perspectiva persuadir pertencer pertenecer perteneciente pertenecientes perturbar peruano
@@ -369,19 +369,19 @@ proyecto prueba psicoeducacion psicologo psiquiatra pte publica publicar publica
 pudo pudrir pueblo pueda puede pueden puedo puente puerco puerta puerto pues puesto pulcro pulgada pulmon
 pulsar pulso pulverizar punetazo puno puntada puntiagudo punto puntual puntuar purga purgar purificar puritano
 purpureo purulento puse puso qualificar quantificar quebeques quebrantar quebrar quechua quedar quedarse
-queimar queja quejar quejarse quemar querer querido questionar quiebra quiere quieren quiero quieto quimica
-quimicas quimico quimicos quincenal quinta quiso quitar rabia rabieta rabiscar rachar raciocinar racionalizar
-racionar radical radicales raiz rama rana ranchero rancio ranger rapida rapido raptar raquideo raro rasgar
-rasgo raspar rastejar rastrear rastrero ratificar rato razon razonar reabastecer reabilitar reabrir reaccionar
-reacender reacio reactivar reafirmar reagir reajustar real realcar realengo reales realizar realzar reanimar
-reanudar reaparecer reaprender reasignar reatar reativar reaver reavivar rebaixar rebajar rebasar rebentar
-rebobinar rebocar rebolar rebotar recabar recado recaer recaida recalcar recapitular recargar recarregar
-recaudar recear receber receitar receptor receta recetar rechazar rechazo rechoncho recibir recibo reciclar
-reciente recientes reciproco recitar reclamar reclutar recobrar recoger recolector recoleto recolher recomecar
-recomendar recompensar reconciliar reconhecer reconocer reconsiderar reconstituir reconstruir recopilar
-recordar recorrer recortar recrear recreo recriar recrutar rectangular rectificar rectilineo rector recuar
-recuerda recuerdo recuperar recurrente recurrir recurso recusar red redactar redefinir redescubrir redigir
-redimir redirigir redoblar redobrar redondear redondo reducir reductor reduzir reembolsar reemplazar
+queimar queja quejar quejarse quemar querer querido questionar quiebra quiere quieren quiero quieta quieto
+quimica quimicas quimico quimicos quincenal quinta quiso quitar quito rabia rabieta rabiscar rachar raciocinar
+racionalizar racionar radical radicales raiz rama rana ranchero rancio ranger rapida rapido raptar raquideo
+raro rasgar rasgo raspar rastejar rastrear rastrero ratificar rato razon razonar reabastecer reabilitar
+reabrir reaccionar reacender reacio reactivar reafirmar reagir reajustar real realcar realengo reales realizar
+realzar reanimar reanudar reaparecer reaprender reasignar reatar reativar reaver reavivar rebaixar rebajar
+rebasar rebentar rebobinar rebocar rebolar rebotar recabar recado recaer recaida recalcar recapitular recargar
+recarregar recaudar recear receber receitar receptor receta recetar rechazar rechazo rechoncho recibir recibo
+reciclar reciente recientes reciproco recitar reclamar reclutar recobrar recoger recolector recoleto recolher
+recomecar recomendar recompensar reconciliar reconhecer reconocer reconsiderar reconstituir reconstruir
+recopilar recordar recorrer recortar recrear recreo recriar recrutar rectangular rectificar rectilineo rector
+recuar recuerda recuerdo recuperar recurrente recurrir recurso recusar red redactar redefinir redescubrir
+redigir redimir redirigir redoblar redobrar redondear redondo reducir reductor reduzir reembolsar reemplazar
 reencontrar reescrever reescribir reestructurar reestruturar reexaminar refazer referir refiere refinado
 refinanciar refinar refirio reflectir reflector reflejar reflejo refletir reflexionar reflexivo reforcar
 reformar reformular reforzar refrear refrescar refrigerar refuerzo refugio refutar regalar regalo regano
@@ -401,71 +401,72 @@ restabelecer restablecer restar restaurante restaurar restituir resto restringir
 resumen resumir resurgir retaliar retardar retener reticulado retificar retirar retirarse retiro reto retocar
 retomar retornar retrasar retraso retratar retrato retribuir retroceder retrogrado reunir reutilizar revaluar
 revelar revender reventar reverter revertir revestir revidar revigorar revirar revisar revistar revitalizar
-reviver revivir revocar revogar revolucionar revolucionario revolver rey reyes rezar rico ridicularizar rie
-riesgo rigido rina rincon rinon rio riojano rios risa riscar ritmo ritual rituales rivales rivalizar robar
+reviver revivir revocar revogar revolucionar revolucionario revolver rey reyes reza rezar rico ridicularizar
+rie riesgo rigido rina rincon rinon rio riojano rios risa riscar ritmo ritual rituales rivales rivalizar robar
 robo robusto roca rociar rociero rockero rococo rodear rodeo rodilla rojas rojiblanco rojo rol romana romanas
 romanos romper roncar ronda ronquido ronronar ropa roquero rosa rosarino rosas rosnar rostro rota roto rotular
 rotundo roubar rubia rubio ruido rumano rumiar ruptura rurales rutina sabana sabe saber sabor saborear sabotar
 sabotear sacar saciar sacrificar sacrilego sacudir sagrada sagradas sagrado sala salario salas saldar saldra
-sale salgo salida salientar salino salir salitrero salon saltar saltarin salto salud saludar salvaguardar
-salvar samaritano samoano sancionar sanear sangrar sangre sangriento sanguineo sanguinolento sanjuanino sano
-santafesino santiaguino santificar santo santos saquear sarraceno satirizar satisfacer satisfazer satisfecho
-saudar se sean seco secreto secretor secuestrar secundaria secundario secundarios sed sediar sediento seducir
-seductor seduzir seguir segunda segurar seguro seleccionar selecionar sellar sem semaforo semana semanal
-sembrar semear semestre semiarido semicalido semiconductor semidesnudo semifinales senal senalar senales
-sencilla sencillo senegales senero senor sensato sensibilizar sensible sentar sentarse sentido sentir sepa
-separar septentrional sepultar sequestrar serbio sereno serie serio serpiente serrar servicio servir sesion
-severo sevillano sexo sexual sexuales siames siente sienten siento sierra siesta siga significado significar
-significativo sigue siguen siguiente siguientes siguio silbar silenciar silencio siliceo silla silvestre
-simbolizar similar similares simpatizar simple simples simplificar simular sinalizar sincero sincronizar
-sincrono sindrome siniestro sinonimo sintetizar sintiendo sintio sintoma sintonizar sirviente sistema sitio
-situar soberano soberbio sobrecarga sobrecargar sobrecarregar sobrehumano sobrellevar sobrepasar sobrepor
-sobresalir sobressair sobreviver sobreviviente sobrevivir sobrevoar sobrino sobrio socavar social sociales
-socialista socializar socio socorrer socorro sofa sofocar sofoco sofrer sol solariego soldar soledad solemne
-soler soletrar solicitante solicitar solidificar solido solitario sollozar sollozo solo soltar soltero solucar
-solucionar solventar somatico sombra sombrio somero someter sonar sondar sonhar sonido sonora sonoro sonreir
-sonrisa sopa sopesar soplar soportar soprar sordido sorprender sorrir sortear soslayar sospecha sospechar
-sossegar sostener sovietico suave suaves suavizar subalpino subalterno subcampeon subcontratar subdesarrollado
-subestimar subida subir subjugar sublinhar submarino submergir submeter subordinar subornar subrayar subsanar
-subscrever subsidiar subsidio subsistir substituir subte subtrair suburbano subvencionar subverter suceder
-sucesor sucinto sucio suculento sucumbir sudanes sudar sudor suegra suegro sueldo suele suelo suelta suelto
-suena sueno suerte suficiente sufocar sufragar sufrir sugerir sugiere sugiero suicida suicidarse suicidio
-sujeitar sujetar sujeto suma sumar sumergir sumerio suministrar superar superdotado superficial superfluo
-superior superiores supermercado supervisar supervisionar supervisor suplementar suplicar suplir supo suponer
-suportar supremo supresor suprimir suprir sur surcoreano surgir surpreender surtar suscitar suscribir
-susodicho suspeitar suspender suspenso suspirar suspiro sussurrar sustancia sustentar suster sustituir
-sustituto susto susurrar suturar tabaco tabla tactica tagarelar taiwanes tallar taller tamano tampoco tanguero
-tapar tapon taquicardia tarasco tardar tarde tardio tarea tarjeta tartaro tartesio tatuaje tatuar taurino taza
-teatral teatro tebano techo teclado teclear tecnica tecnicas tecnico tejado tele telefonar telefonear telefono
-televisor tema temario tematica temblar temblor temer temor temperar temporada temporadas temporal temprana
-temprano tendencia tender tendra tener tenga tengo tensar tenso tensor tentar teoria teorico terapeuta terapia
-tercer tercera tercio termica terminal terminales terminar termofilo ternura terraqueo terreno terrestre
-terrestres territorial terror tesalio tesis tesoro test testar testemunhar testificar testigo testimoniar
-teuton texto tibetano tiempo tienda tienen tierno tierra tijera timbre timido timon tingir tio tipica tipico
-tipicos tipificar tipo tirado tirar tiroideo tiroles titular titulo toalla tobillo tocar toledano tolerar toma
-tomar tome tonificar tono tonto torcer torero tormenta tornar toro torre torres torturar tos toscano tossir
-total totonaco toxico trabajador trabajar trabajo trabalhar trabar tracar tracio tractor tradicional
-tradicionales traducir traduzir trae traer traera traficar trafico tragar traicionar traiga trajo tramar
-tramitar tramite trampa trancar tranquilizar tranquilo transar transbordar transcender transcrever transcurrir
-transferir transformar transgresor transitar translucido transmisor transmitir transpirar transpor transportar
-transporte transverso trapacear trascender trasero trasladar traslado traslucido trasmitir traspasar trastorno
-tratado tratamiento tratar trato trauma travar travieso trazar trazer treinar tremendo tremer tren trepar
-tribunal tribunales tributar tricotar trilhar trilobulado tripa triplicar triste tristeza triturar triunfar
-trocar tropecar tropezar troyano trunco tto tucumano tumbar tumor tunecino tunel turbio turbulento turistica
-turistico turisticos turno tutelar tutor tutoria tuve tuvo ubicar ubicuo ud uds ulcera ultima ultimar ultimas
-ultimo ultimos ultramarino ultrapassar umbral umbrio una unico unicos unificar uniforme uniformizar union unir
-universal univoco urbano urbanos urgencia urgente urinar uruguayo usar uso usuario usufruir usurpar uterino
-util utilizar uzbeco uzbeko va vaca vaciar vacilar vacinar vacio vacuna vacunar vacuno vagabundo vaguear vale
-valer validar valido valiente valle vallisoletano valor valorar valorizar vamos van vandalo vaporizar vaquero
-variable variante variar variopinto varrer vasallo vascon vascongado vasculhar vaso vaya ve vea veces
-vecindario vecino vectorial vegetal vejez vela velejar velludo vena vencer vender vendra veneno venerar
-venezolano venga venganza vengar venir venta ventana ventilar veo ver veraniego verano verbal verbalizar
-verdad verdadera verdadero verde verdes verguenza verificar versatil verter vertical vertigo vespertino vestir
-veterano vetusto vez vi via viajar viaje vibrar vicio victima victoria vida video videojuego videollamada
-viejo viejos viene vienen viento vientre vigiar vigilar vigorar vigues vikingo villa villano vimos vincular
-vinculo vingar vinieron vino vio violar violencia violento virgen virtual virulento visible visigodo vision
-visita visitante visitar vislumbrar vista visto visual visualizar vital vitamina vitreo viudo vivido vivienda
-vivir vivo vizcaino vocales volar volcar voltar voltear volumen voluntad volver vomitar vomito votante voy voz
-vuelo vuelta vuelto vuelve vuelven vulnerable vulnerar xenofobo xerofilo xingar yate yendo yerno yucateco
-yugoslavo zamorano zangar zapato zapoteco zaragozano zarpar zombar zona zumbido
+sale salgo salida salientar salino salir salitrero salon salta saltar saltarin salto salud saludar
+salvaguardar salvar samaritano samoano sana sancionar sanear sangrar sangre sangriento sanguineo sanguinolento
+sanjuanino sano santa santafesino santiaguino santificar santo santos saquear sarraceno satirizar satisfacer
+satisfazer satisfecho saudar se sean seco secreto secretor secuestrar secundaria secundario secundarios sed
+sediar sediento seducir seductor seduzir seguir segunda segura segurar seguro seleccionar selecionar sellar
+sem semaforo semana semanal sembrar semear semestre semiarido semicalido semiconductor semidesnudo semifinales
+senal senalar senales sencilla sencillo senegales senero senor sensato sensibilizar sensible sentar sentarse
+sentido sentir sepa separar septentrional sepultar sequestrar serbio sereno serie serio serpiente serrar
+servicio servir sesion severo sevillano sexo sexual sexuales siames siente sienten siento sierra siesta siga
+significado significar significativo sigue siguen siguiente siguientes siguio silbar silenciar silencio
+siliceo silla silvestre simbolizar similar similares simpatizar simple simples simplificar simular sinalizar
+sincero sincronizar sincrono sindrome siniestro sinonimo sintetizar sintiendo sintio sintoma sintonizar
+sirviente sistema sitio situar soberano soberbio sobrecarga sobrecargar sobrecarregar sobrehumano sobrellevar
+sobrepasar sobrepor sobresalir sobressair sobreviver sobreviviente sobrevivir sobrevoar sobrino sobrio socavar
+social sociales socialista socializar socio socorrer socorro sofa sofocar sofoco sofrer sol solariego soldar
+soledad solemne soler soletrar solicitante solicitar solidificar solido solitario sollozar sollozo solo soltar
+soltero solucar solucionar solventar somatico sombra sombrio somero someter sonar sondar sonhar sonido sonora
+sonoro sonreir sonrisa sopa sopesar soplar soportar soprar sordido sorprender sorrir sortear soslayar sospecha
+sospechar sossegar sostener sovietico suave suaves suavizar subalpino subalterno subcampeon subcontratar
+subdesarrollado subestimar subida subir subjugar sublinhar submarino submergir submeter subordinar subornar
+subrayar subsanar subscrever subsidiar subsidio subsistir substituir subte subtrair suburbano subvencionar
+subverter suceder sucesor sucinto sucio suculento sucumbir sudanes sudar sudor suegra suegro sueldo suele
+suelo suelta suelto suena sueno suerte suficiente sufocar sufragar sufrir sugerir sugiere sugiero suicida
+suicidarse suicidio sujeitar sujetar sujeto suma sumar sumergir sumerio suministrar superar superdotado
+superficial superfluo superior superiores supermercado supervisar supervisionar supervisor suplementar
+suplicar suplir supo suponer suportar supremo supresor suprimir suprir sur surcoreano surgir surpreender
+surtar suscitar suscribir susodicho suspeitar suspender suspenso suspirar suspiro sussurrar sustancia
+sustentar suster sustituir sustituto susto susurrar suturar tabaco tabla tactica tagarelar taiwanes tallar
+taller tamano tampoco tanguero tapar tapon taquicardia tarasco tardar tarde tardio tarea tarjeta tartaro
+tartesio tatuaje tatuar taurino taza teatral teatro tebano techo teclado teclear tecnica tecnicas tecnico
+tejado tele telefonar telefonear telefono televisor tema temario tematica temblar temblor temer temor temperar
+temporada temporadas temporal temprana temprano tendencia tender tendra tener tenga tengo tensar tenso tensor
+tentar teoria teorico terapeuta terapia tercer tercera tercio termica terminal terminales terminar termofilo
+ternura terraqueo terreno terrestre terrestres territorial terror tesalio tesis tesoro test testar testemunhar
+testificar testigo testimoniar teuton texto tibetano tiempo tienda tienen tierno tierra tijera timbre timido
+timon tingir tio tipica tipico tipicos tipificar tipo tirado tirar tiroideo tiroles titular titulo toalla
+tobillo tocar toledano tolerar toma tomar tome tonificar tono tonto torcer torero tormenta tornar toro torre
+torres torturar tos toscano tossir total totonaco toxico trabajador trabajar trabajo trabalhar trabar tracar
+tracio tractor tradicional tradicionales traducir traduzir trae traer traera traficar trafico tragar
+traicionar traiga trajo tramar tramitar tramite trampa trancar tranquilizar tranquilo transar transbordar
+transcender transcrever transcurrir transferir transformar transgresor transitar translucido transmisor
+transmitir transpirar transpor transportar transporte transverso trapacear trascender trasero trasladar
+traslado traslucido trasmitir traspasar trastorno tratado tratamiento tratar trato trauma travar travieso
+trazar trazer treinar tremendo tremer tren trepar tribunal tribunales tributar tricotar trilhar trilobulado
+tripa triplicar triste tristeza triturar triunfar trocar tropecar tropezar troyano trunco tto tucumano tumbar
+tumor tunecino tunel turbio turbulento turistica turistico turisticos turno tutelar tutor tutoria tuve tuvo
+ubicar ubicuo ud uds ulcera ultima ultimar ultimas ultimo ultimos ultramarino ultrapassar umbral umbrio una
+unico unicos unificar uniforme uniformizar union unir universal univoco urbano urbanos urgencia urgente urinar
+uruguayo usar uso usuario usufruir usurpar uterino util utilizar uzbeco uzbeko va vaca vaciar vacilar vacinar
+vacio vacuna vacunar vacuno vagabundo vaguear vale valer validar valido valiente valle vallisoletano valor
+valorar valorizar vamos van vandalo vaporizar vaquero variable variante variar variopinto varrer vasallo
+vascon vascongado vasculhar vaso vaya ve vea veces vecindario vecino vectorial vegetal vejez vela velejar
+velludo vena vencer vender vendra veneno venerar venezolano venga venganza vengar venir venta ventana ventilar
+veo ver veraniego verano verbal verbalizar verdad verdadera verdadero verde verdes verguenza verificar
+versatil verter vertical vertigo vespertino vestir veterano vetusto vez vi via viajar viaje vibrar vicio
+victima victoria vida video videojuego videollamada viejo viejos viene vienen viento vientre vigiar vigilar
+vigorar vigues vikingo villa villano vimos vincular vinculo vingar vinieron vino vio violar violencia violento
+virgen virtual virulento visible visigodo vision visita visitante visitar vislumbrar vista visto visual
+visualizar vital vitamina vitreo viudo viva vivido vivienda vivir vivo vizcaino vocales volar volcar voltar
+voltear volumen voluntad volver vomitar vomito votante voy voz vuelo vuelta vuelto vuelve vuelven vulnerable
+vulnerar xenofobo xerofilo xingar yate yendo yerno yucateco yugoslavo zamorano zangar zapato zapoteco
+zaragozano zarpar zombar zona zumbido
 `);

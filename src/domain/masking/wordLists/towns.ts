@@ -4,27 +4,28 @@ import { WordList } from '../text/WordList';
 export const TOWNS = new WordList(`
 a_coruna a_estrada abaetetuba abbey_wood abbots_langley abbotsford abercarn aberdare aberdeen abergavenny
 abergele aberkenfig abertillery aberystwyth abidjan abilene abingdon abobo abram abrantes abreu_e_lima
-abu_dhabi abu_ghurayb acapulco_de_juarez accra accrington acocks_green acton acworth adana addis_ababa addison
-addlestone adeje adelaide adelaide_hills adelanto adra adrian adwick_le_street affton agadir agawam agoura
-agoura_hills agra agua_prieta aguachica aguas_santas aguascalientes agueda aguilas aguimes ahmedabad ahvaz
-ahwatukee_foothills aiken airdrie ajax akron al_ahmadi al_basrah_al_qadimah al_hudaydah al_mawsil_al_jadidah
-alabama alabaster alafaya alagoinhas alameda alamogordo alaquas alaska albacete albany albany_park alberta
-alberton albertville alboraya albufeira albuquerque alcabideche alcala_de_guadaira alcala_de_henares
-alcala_la_real alcantarilla alcazar_de_san_juan alcobaca alcobendas alcorcon alcoy alcudia aldaia
-aldeia_de_paio_pires aldershot aldridge alegrete alentejo aleppo alexandria alfafar alfena alfenas alfragide
-alfreton algarve algeciras algemesi alges algete algiers algonquin algorta algueirao alhama_de_murcia alhambra
-alhaurin_de_la_torre alhaurin_el_grande alhos_vedros alicante alice_springs alief aligarh alijo aliso_viejo
-allahabad allapattah allen allen_park allentown alliance allison_park alloa alma almada almansa almassora
-almaty almeirim almendralejo almeria almirante_tamandare almonte almoradi almozara almunecar aloha alpharetta
-alsager altadena altamira altamonte_springs altea alto_barinas alton altoona altrincham alvalade
-alvaro_obregon alvin alzira amadora amarillo ambato american_canyon american_fork americana amersham
-amersham_on_the_hill ames amesbury amherst amman ammanford amora amozoc_de_mota amposta ampthill amravati
-amritsar amsterdam an_muileann_gcearr an_ros anaheim ananindeua anapolis ancaster anchorage andalucia anderson
-andover andradina andujar angol angra_do_heroismo angra_dos_reis ankara ankeny ann_arbor annandale annapolis
-annfield_plain anniston ansan_si anshan anta antalya antananarivo antelope antequera anthem antioch
-antofagasta antrim anyang anyang_si apache_junction aparecida_de_goiania apartado apatzingan apex apopka
-apple_valley appleton apucarana aquiraz aracaju aracatuba aracruz araguaina araguari aranda_de_duero aranjuez
-arapiraca arapongas araraquara araras araruama arauca araucaria araxa arbroath arbutus arcadia archena archway
+abu_dhabi abu_ghurayb acapulco acapulco_de_juarez accra accrington acocks_green acton acworth adana
+addis_ababa addison addlestone adeje adelaide adelaide_hills adelanto adra adrian adwick_le_street affton
+agadir agawam agoura agoura_hills agra agua_prieta aguachica aguas_santas aguascalientes agueda aguilas
+aguimes ahmedabad ahvaz ahwatukee_foothills aiken airdrie ajax akron al_ahmadi al_basrah_al_qadimah
+al_hudaydah al_mawsil_al_jadidah alabama alabaster alafaya alagoinhas alameda alamogordo alaquas alaska
+albacete albany albany_park alberta alberton albertville alboraya albufeira albuquerque alcabideche alcala
+alcala_de_guadaira alcala_de_henares alcala_la_real alcantarilla alcazar_de_san_juan alcobaca alcobendas
+alcorcon alcoy alcudia aldaia aldeia aldeia_de_paio_pires aldershot aldridge alegrete alentejo aleppo
+alexandria alfafar alfena alfenas alfragide alfreton algarve algeciras algemesi alges algete algiers algonquin
+algorta algueirao alhama alhama_de_murcia alhambra alhaurin alhaurin_de_la_torre alhaurin_el_grande
+alhos_vedros alicante alice_springs alief aligarh alijo aliso_viejo allahabad allapattah allen allen_park
+allentown alliance allison_park alloa alma almada almansa almassora almaty almeirim almendralejo almeria
+almirante_tamandare almonte almoradi almozara almunecar aloha alpharetta alsager altadena altamira
+altamonte_springs altea alto_barinas alton altoona altrincham alvalade alvaro_obregon alvin alzira amadora
+amarillo ambato american_canyon american_fork americana amersham amersham_on_the_hill ames amesbury amherst
+amman ammanford amora amozoc amozoc_de_mota amposta ampthill amravati amritsar amsterdam an_muileann_gcearr
+an_ros anaheim ananindeua anapolis ancaster anchorage andalucia anderson andover andradina andujar angol
+angra_do_heroismo angra_dos_reis ankara ankeny ann_arbor annandale annapolis annfield_plain anniston ansan_si
+anshan anta antalya antananarivo antelope antequera anthem antioch antofagasta antrim anyang anyang_si
+apache_junction aparecida aparecida_de_goiania apartado apatzingan apex apopka apple_valley appleton apucarana
+aquiraz aracaju aracatuba aracruz araguaina araguari aranda aranda_de_duero aranjuez arapiraca arapongas
+araraquara araras araruama arauca araucaria araxa arbroath arbutus arcadia archena archway
 arcos_de_la_frontera arcos_de_valdevez arcoverde arcozelo arden_arcade ardmore ardrossan arequipa arganda
 arganzuela arica ariquemes arizona arkansas arklow arlington arlington_heights armadale armagh armenia
 armidale armilla armthorpe arnold arona arrecife arrentela artane arteixo artigas arucas aruja arvada arvin
@@ -33,77 +34,78 @@ ashgabat ashington ashland ashtead ashton_in_makerfield ashton_under_lyne aspe a
 asturias asuncion atamaria atascadero atascocita athens atherstone atherton athlone athy atibaia atlanta
 atlantic_city atlixco attleboro attleborough atwater auburn auburn_gresham auburn_hills auckland augusta
 aurangabad aurora austin austintown avare aveiro aventura aver_o_mar avila aviles avintes avon avon_lake
-avondale ayacucho ayamonte aylesbury azcapotzalco azeitao azenha azul azuqueca_de_henares azusa bacabal
-back_mountain bacup badajoz badalona baena bagcilar bage baghdad baguim_do_monte bahia bahia_blanca baiao
-baie_comeau baildon bailen baileys_crossroads bainbridge_island bakersfield baku balally balbriggan
-balch_springs baldivis baldock baldoyle baldwin baldwin_park ballarat ballina ballinasloe ballinteer ballwin
-ballyboden ballyclare ballyfermot ballymena ballymoney ballymun balneario_camboriu balsas baltimore balvanera
-balwyn_north bamako banbridge banbury bandar_lampung bandon bandung bangkok bangor bankstown banning banstead
-banyoles baoding baotou barajas_de_madrid barakaldo baranain barbacena barbate barbera_del_valles barberton
-barcarena barcelona barcelos bareilly bargoed barinas barking barnet barnham barnoldswick barnsbury barnsley
-barnstable barnstaple barquisimeto barra_do_corda barra_do_garcas barra_do_pirai barra_mansa barracas
-barrancabermeja barranqueras barranquilla barreiras barreiro barretos barrhead barri_de_les_corts
-barri_de_sant_andreu barrie barros_blancos barrow_in_furness barry barstow barstow_heights bartlesville
-bartlett bartley_green barton_upon_humber barueri baruta basauri basford basildon basingstoke basrah batam
-batatais batavia bath bath_beach bathgate bathurst batley baton_rouge battagram battersea battle_creek
-baulkham_hills bauru bay_city bay_point bay_shore bayan_nur bayeux bayonet_point bayonne bayside bayswater
-baytown bayville baza beaconsfield bearsden beato_antonio beaumont beavercreek beaverton bebedouro bebington
-beccles beckenham becontree bedford bedlington bedworth beighton beijing beirut beja bekasi bel_air_north
-bel_air_south belas belem belfast belford_roxo belgrade belgrano bell bell_gardens bella_vista belleville
-bellevue bellflower bellingham bello bellshill bellview belmont belmont_cragin belo_horizonte belo_jardim
-beloit belper belsize_park belton belvedere belvidere benalmadena benavente benbrook bend bendigo benevides
-benfica bengaluru benghazi benicarlo benicassim benicia benidorm benin_city benito_juarez benoni bensonhurst
-bentleigh_east bentley bento_goncalves benton bentonville benxi berazategui bergenfield berkeley berkhamsted
-berlin berwick berwick_upon_tweed berwyn bessemer betera bethal bethany bethel_park bethesda bethlehem
-bethnal_green betim bettendorf beverley beverly beverly_cove beverly_hills bewbush bexhill_on_sea bexley
-bezerros bh bhilai bhisho bhiwandi bhopal bhubaneshwar bicester biddeford biddulph bideford big_spring
-biggin_hill biggleswade biguacu bilbao billerica billericay billingham billings biloxi bingham binghamton
-bingley birchington_on_sea birigui birkenhead birmingham bishkek bishop_auckland bishopbriggs bishops_cleeve
-bishops_stortford bishopstoke bishopsworth bismarck bixby blackburn blackheath blackley blackpool blackrock
-blacksburg blacktown blackwood blacon blaine blainville blanchardstown blandford_forum blanes blantyre
-blaydon_on_tyne blenheim blessington bletchley bloemfontein bloomfield bloomingdale bloomington bloxwich
-blue_island blue_springs blumenau blyth bo_ness boa_vista boadilla_del_monte boardman boca_del_mar boca_raton
-bodmin bognor_regis bogor bogota boiro boisbriand boise boituva boksburg bolingbrook bolsover bolton
-bolton_upon_dearne bonhill bonita_springs bonnyrigg booterstown bootle bordon borehamwood borivli bormujos
-boronia borough_park bossier_city boston botafogo bothell botshabelo botucatu boucherville bougado boughton
-boulder boumerdas bountiful bourne bournemouth bowie bowling_green bowthorpe boyle_heights boynton_beach
-bozeman brackley bracknell bradenton bradford bradford_on_avon bradwell braga braganca braganca_paulista
-braintree brakpan bramhall brampton brandon branford brant brantford brasilia braunton brawley bray
-brazzaville brea bredbury bremerton brent brentford brentwood brentwood_estates breves briarwood bridgend
-bridgeport bridgeton bridgewater bridgnorth bridgwater bridlington bridport brierfield brierley_hill brighouse
-brighton brighton_beach brighton_park brisbane bristol briton_ferry brits brixham brixton brixton_hill
-broadfield broadstairs broadstone brockton brockville broken_arrow bromborough bromsgrove bronx brookfield
-brookhaven brookings brookline brooklyn brooklyn_center brooklyn_heights brooklyn_park broomfield brossard
-brough brownhills brownsburg brownsville broxbourne broxburn brunswick brushy_creek brusque brussels bryan
-brymbo brynmawr bucaramanga bucharest bucheon_si buckeye buckhurst_hill buckingham buckley budapest buderim
-budta buena_park buenaventura buenaventura_lakes buenavista buenos_aires buffalo buffalo_grove buin bulawayo
-bulford bullhead_city bunbury buncrana bundaberg bundoora burbank burgess_hill burgos burien burjassot burke
-burlata burleson burlingame burlington burnaby burnage burngreave burnham_on_sea burnley burnsville burntwood
-burriana bursa burton burton_upon_trent bury bury_st_edmunds busan bushey bushwick busselton butte buxton
-cabeceiras_de_basto cabedelo cabimas cabinteely cabo cabo_frio cabo_san_lucas caboolture cabot cabra
-cabramatta cacador cacapava cacem caceres cachoeira_do_sul cachoeiras_de_macacu cachoeirinha
-cachoeiro_de_itapemirim cacoal cadereyta cadereyta_jimenez cadiz caernarfon caerphilly caico caieiras cairns
-cairo cajamar cajamarca calabasas calafell calahorra calama calarca calatayud calcot caldas caldas_da_rainha
-caldas_de_vizela caldas_novas caldicot caldwell caledonia calella calendario calexico calgary cali california
-callao calne caloocan_city calp calumet_city calvia camacari camaqua camara_de_lobos camarate camargo
-camarillo camas camayenne cambe camberley camberwell camborne cambre cambria_heights cambridge cambrils
-cambuslang camden camden_town cameta campana campbell campbell_river campeche campina campina_grande campinas
-campo_belo campo_grande campo_largo campo_mourao campos_do_jordao campos_dos_goytacazes campsie canarsie
-canary_wharf canberra cancun candelaria candler_mcafee canecas canelas canford_heath cangas_do_morrazo canico
-canidelo cankaya canning_vale cannock canoas canoga_park canterbury canton cantonment canvey_island
-canyon_lake capanema caparica cape_coral cape_girardeau cape_town carabanchel caracas caraguatatuba
-carapicuiba caratinga caravaca carazinho carballo carbondale carcaixent carcavelos cardenas cardiff
-carletonville carlingford carlisle carlow carlsbad carluke carmarthen carmel carmichael carmona carnaxide
-carney carnoustie carol_city carol_stream caroline_springs carpentersville carpina carrboro carregado
-carrick_on_suir carrickfergus carrigaline carrizal carrollton carrollwood carrollwood_village carrum_downs
-carshalton carson carson_city cartagena cartago cartama cartaxo carteret cartersville carterton caruaru cary
-casa_grande casablanca casas_adobes cascais cascavel casper casselberry castanhal castellar_del_valles
-castelldefels castello_de_la_plana castelo_branco castle_hill castle_rock castle_vale castlebar castleford
-castleknock castlereagh castlewood castro_urdiales castro_valley cataguases catalao catalina_foothills
-cataluna catanduva catarroja caterham cathedral_city catonsville catterick_garrison caucaia cavan cave_spring
-caxias caxias_do_sul cdmx ceara cebu_city cedar_city cedar_falls cedar_hill cedar_park cedar_rapids celaya
-celbridge centennial center_city centereach centerville central central_city central_islip centreville
-centurion cerdanyola_del_valles ceres cerritos cerro_de_pasco ceuta chadwell_heath chadwell_st_mary
+avondale ayacucho ayamonte aylesbury azcapotzalco azeitao azenha azul azuqueca azuqueca_de_henares azusa
+bacabal back_mountain bacup badajoz badalona baena bagcilar bage baghdad baguim baguim_do_monte bahia
+bahia_blanca baiao baie_comeau baildon bailen baileys_crossroads bainbridge_island bakersfield baku balally
+balbriggan balch_springs baldivis baldock baldoyle baldwin baldwin_park ballarat ballina ballinasloe
+ballinteer ballwin ballyboden ballyclare ballyfermot ballymena ballymoney ballymun balneario_camboriu balsas
+baltimore balvanera balwyn_north bamako banbridge banbury bandar_lampung bandon bandung bangkok bangor
+bankstown banning banstead banyoles baoding baotou barajas_de_madrid barakaldo baranain barbacena barbate
+barbera_del_valles barberton barcarena barcelona barcelos bareilly bargoed barinas barking barnet barnham
+barnoldswick barnsbury barnsley barnstable barnstaple barquisimeto barra_do_corda barra_do_garcas
+barra_do_pirai barra_mansa barracas barrancabermeja barranqueras barranquilla barreiras barreiro barretos
+barrhead barri_de_les_corts barri_de_sant_andreu barrie barros_blancos barrow_in_furness barry barstow
+barstow_heights bartlesville bartlett bartley_green barton_upon_humber barueri baruta basauri basford basildon
+basingstoke basrah batam batatais batavia bath bath_beach bathgate bathurst batley baton_rouge battagram
+battersea battle_creek baulkham_hills bauru bay_city bay_point bay_shore bayan_nur bayeux bayonet_point
+bayonne bayside bayswater baytown bayville baza beaconsfield bearsden beato_antonio beaumont beavercreek
+beaverton bebedouro bebington beccles beckenham becontree bedford bedlington bedworth beighton beijing beirut
+beja bekasi bel_air_north bel_air_south belas belem belfast belford_roxo belgrade belgrano bell bell_gardens
+bella_vista belleville bellevue bellflower bellingham bello bellshill bellview belmont belmont_cragin
+belo_horizonte belo_jardim beloit belper belsize_park belton belvedere belvidere benalmadena benavente
+benbrook bend bendigo benevides benfica bengaluru benghazi benicarlo benicassim benicia benidorm benin_city
+benito_juarez benoni bensonhurst bentleigh_east bentley bento_goncalves benton bentonville benxi berazategui
+bergenfield berkeley berkhamsted berlin berwick berwick_upon_tweed berwyn bessemer betera bethal bethany
+bethel_park bethesda bethlehem bethnal_green betim bettendorf beverley beverly beverly_cove beverly_hills
+bewbush bexhill_on_sea bexley bezerros bh bhilai bhisho bhiwandi bhopal bhubaneshwar bicester biddeford
+biddulph bideford big_spring biggin_hill biggleswade biguacu bilbao billerica billericay billingham billings
+biloxi bingham binghamton bingley birchington_on_sea birigui birkenhead birmingham bishkek bishop_auckland
+bishopbriggs bishops_cleeve bishops_stortford bishopstoke bishopsworth bismarck bixby blackburn blackheath
+blackley blackpool blackrock blacksburg blacktown blackwood blacon blaine blainville blanchardstown
+blandford_forum blanes blantyre blaydon_on_tyne blenheim blessington bletchley bloemfontein bloomfield
+bloomingdale bloomington bloxwich blue_island blue_springs blumenau blyth bo_ness boa_vista boadilla
+boadilla_del_monte boardman boca_del_mar boca_raton bodmin bognor_regis bogor bogota boiro boisbriand boise
+boituva boksburg bolingbrook bolsover bolton bolton_upon_dearne bonhill bonita_springs bonnyrigg booterstown
+bootle bordon borehamwood borivli bormujos boronia borough_park bossier_city boston botafogo bothell
+botshabelo botucatu boucherville bougado boughton boulder boumerdas bountiful bourne bournemouth bowie
+bowling_green bowthorpe boyle_heights boynton_beach bozeman brackley bracknell bradenton bradford
+bradford_on_avon bradwell braga braganca braganca_paulista braintree brakpan bramhall brampton brandon
+branford brant brantford brasilia braunton brawley bray brazzaville brea bredbury bremerton brent brentford
+brentwood brentwood_estates breves briarwood bridgend bridgeport bridgeton bridgewater bridgnorth bridgwater
+bridlington bridport brierfield brierley_hill brighouse brighton brighton_beach brighton_park brisbane bristol
+briton_ferry brits brixham brixton brixton_hill broadfield broadstairs broadstone brockton brockville
+broken_arrow bromborough bromsgrove bronx brookfield brookhaven brookings brookline brooklyn brooklyn_center
+brooklyn_heights brooklyn_park broomfield brossard brough brownhills brownsburg brownsville broxbourne
+broxburn brunswick brushy_creek brusque brussels bryan brymbo brynmawr bucaramanga bucharest bucheon_si
+buckeye buckhurst_hill buckingham buckley budapest buderim budta buena_park buenaventura buenaventura_lakes
+buenavista buenos_aires buffalo buffalo_grove buin bulawayo bulford bullhead_city bunbury buncrana bundaberg
+bundoora burbank burgess_hill burgos burien burjassot burke burlata burleson burlingame burlington burnaby
+burnage burngreave burnham_on_sea burnley burnsville burntwood burriana bursa burton burton_upon_trent bury
+bury_st_edmunds busan bushey bushwick busselton butte buxton cabeceiras cabeceiras_de_basto cabedelo cabimas
+cabinteely cabo cabo_frio cabo_san_lucas caboolture cabot cabra cabramatta cacador cacapava cacem caceres
+cachoeira cachoeira_do_sul cachoeiras cachoeiras_de_macacu cachoeirinha cachoeiro cachoeiro_de_itapemirim
+cacoal cadereyta cadereyta_jimenez cadiz caernarfon caerphilly caico caieiras cairns cairo cajamar cajamarca
+calabasas calafell calahorra calama calarca calatayud calcot caldas caldas_da_rainha caldas_de_vizela
+caldas_novas caldicot caldwell caledonia calella calendario calexico calgary cali california callao calne
+caloocan_city calp calumet_city calvia camacari camaqua camara_de_lobos camarate camargo camarillo camas
+camayenne cambe camberley camberwell camborne cambre cambria_heights cambridge cambrils cambuslang camden
+camden_town cameta campana campbell campbell_river campeche campina campina_grande campinas campo_belo
+campo_grande campo_largo campo_mourao campos_do_jordao campos_dos_goytacazes campsie canarsie canary_wharf
+canberra cancun candelaria candler_mcafee canecas canelas canford_heath cangas_do_morrazo canico canidelo
+cankaya canning_vale cannock canoas canoga_park canterbury canton cantonment canvey_island canyon_lake
+capanema caparica cape_coral cape_girardeau cape_town carabanchel caracas caraguatatuba carapicuiba caratinga
+caravaca carazinho carballo carbondale carcaixent carcavelos cardenas cardiff carletonville carlingford
+carlisle carlow carlsbad carluke carmarthen carmel carmichael carmona carnaxide carney carnoustie carol_city
+carol_stream caroline_springs carpentersville carpina carrboro carregado carrick_on_suir carrickfergus
+carrigaline carrizal carrollton carrollwood carrollwood_village carrum_downs carshalton carson carson_city
+cartagena cartago cartama cartaxo carteret cartersville carterton caruaru cary casa_grande casablanca
+casas_adobes cascais cascavel casper casselberry castanhal castellar_del_valles castelldefels castello
+castello_de_la_plana castelo_branco castle_hill castle_rock castle_vale castlebar castleford castleknock
+castlereagh castlewood castro_urdiales castro_valley cataguases catalao catalina_foothills cataluna catanduva
+catarroja caterham cathedral_city catonsville catterick_garrison caucaia cavan cave_spring caxias
+caxias_do_sul cdmx ceara cebu_city cedar_city cedar_falls cedar_hill cedar_park cedar_rapids celaya celbridge
+centennial center_city centereach centerville central central_city central_islip centreville centurion
+cerdanyola cerdanyola_del_valles ceres cerritos cerro_de_pasco ceuta chadwell_heath chadwell_st_mary
 chafford_hundred chalco chalfont_saint_peter chamartin chamberi chambersburg chamblee chambly champaign
 champlin chandigarh chandler changchun changsha changshu_city changzhi changzhou chanhassen channelview
 chantilly chapeco chapel_allerton chapel_hill chapelizod chapeltown chard charleston charlotte charlottesville
@@ -111,7 +113,7 @@ charlottetown charlton_kings charneca charneca_de_caparica chasetown chaska chat
 chatsworth chattanooga chatteris chaves cheadle cheadle_hulme cheam cheektowaga cheetham_hill chelmsford
 chelmsley_wood chelsea cheltenham chelyabinsk chengdu chennai cheongju_si chepstow cherry_hill cherry_orchard
 cherryville chertsey chesapeake chesham cheshire cheshunt chessington chester chester_le_street chesterfield
-chetumal cheyenne chia chiapas chiba chicago chicago_heights chicago_lawn chicago_loop chichester
+chetumal cheyenne chia chiapas chiba chicago chicago_heights chicago_lawn chicago_loop chichester chiclana
 chiclana_de_la_frontera chiclayo chico chicoloapan chicopee chiguayante chigwell chihuahua chillan chillicothe
 chilliwack chillum chilpancingo chimbas chimbote chinatown chincha_alta chinchina chino chino_hills chipiona
 chippenham chipping_sodbury chisinau chislehurst chittagong chivilcoy cholula chongqing chorley chorleywood
@@ -135,28 +137,28 @@ condeixa_a_nova coney_island confey congleton congonhas conil_de_la_frontera con
 conselheiro_lafaiete consett contagem converse conway cookeville cookstown coon_rapids cooper_city copacabana
 copenhagen copiague copiapo coppell copperas_cove coppull coquimbo coquitlam coral_gables coral_springs
 coral_terrace coralville coram corby corcoran cordoba coria_del_rio corinth cork cornelio_procopio cornelius
-cornella_de_llobregat cornwall coro corona coronado coronel coronel_fabriciano corpus_christi corrientes
-corroios corsham corsicana cortazar corumba coruna corvallis cosham coslada cosmopolis costa_de_caparica
-costa_mesa cote_saint_luc cotia cotonou cottage_grove cottage_lake cottonwood_heights coulsdon council_bluffs
-country_club courtenay coventry covilha covina covington cowdenbeath cowes cowley coyhaique coyoacan cozumel
-craigavon craigieburn cramlington cranberry_township cranford cranleigh cranston crateus crato crawley
-crest_hill crestview crevillente crewe criciuma crofton crook crosby cross_hills crouch_end crowborough
-crown_point crowthorne croydon crumlin crumpsall cruz_alta cruz_das_almas cruzeiro cruzeiro_do_sul crystal
-crystal_lake cuauhtemoc cuautitlan cuautitlan_izcalli cuautla cubatao cucujaes cucuta cudahy cudworth cuenca
-cuernavaca cuiaba culiacan cullera culleredo culver_city cumana cumberland cumbernauld cumbria cupar cupertino
-curico curitiba curvelo cusco custoias cutler_bay cutler_ridge cuyahoga_falls cwmbran cypress cypress_hills
-da_nang dadonghai daegu daejeon dagenham daimiel dakar dale_city dalgety_bay dalian dalkeith dalkey dallas
-dalserf dalton daly_city damascus dammam dana_point danbury dandenong dandenong_north dandong dania_beach
-danvers danville daphne dar_es_salaam darien darlington darndale darras_hall dartford dartmouth darton darwen
-darwin datong davao davenport daventry davie davis dawlish dayton daytona_beach de_pere deal dearborn
-dearborn_heights decatur dedham dee_why deer_park deer_valley deerfield_beach deeside deganwy dekalb del_city
-del_rio deland delano delaware delegacion_cuajimalpa_de_morelos delhi delicias delray_beach delta deltona
-denia denison denpasar denton denver depok derby derry derry_village des_moines des_plaines desborough
-desert_hot_springs desoto detroit devizes dewsbury dhaka diadema diamond_bar dianella dickinson didcot
-didsbury diepsloot dinnington dinuba diss divinopolis dix_hills dixiana diyarbakir djibouti dnipro dodge_city
-dollard_des_ormeaux dollymount dolton dombivli don_benito don_torcuato donabate donaghmede doncaster
-doncaster_east donetsk dongguan donnybrook donnycarney donostia doral dorchester doreen dorking dorset
-dos_hermanas dosquebradas dothan douala douglas douglasville dourados dover downers_grove downey
+cornella cornella_de_llobregat cornwall coro corona coronado coronel coronel_fabriciano corpus_christi
+corrientes corroios corsham corsicana cortazar corumba coruna corvallis cosham coslada cosmopolis
+costa_de_caparica costa_mesa cote_saint_luc cotia cotonou cottage_grove cottage_lake cottonwood_heights
+coulsdon council_bluffs country_club courtenay coventry covilha covina covington cowdenbeath cowes cowley
+coyhaique coyoacan cozumel craigavon craigieburn cramlington cranberry_township cranford cranleigh cranston
+crateus crato crawley crest_hill crestview crevillente crewe criciuma crofton crook crosby cross_hills
+crouch_end crowborough crown_point crowthorne croydon crumlin crumpsall cruz_alta cruz_das_almas cruzeiro
+cruzeiro_do_sul crystal crystal_lake cuauhtemoc cuautitlan cuautitlan_izcalli cuautla cubatao cucujaes cucuta
+cudahy cudworth cuenca cuernavaca cuiaba culiacan cullera culleredo culver_city cumana cumberland cumbernauld
+cumbria cupar cupertino curico curitiba curvelo cusco custoias cutler_bay cutler_ridge cuyahoga_falls cwmbran
+cypress cypress_hills da_nang dadonghai daegu daejeon dagenham daimiel dakar dale_city dalgety_bay dalian
+dalkeith dalkey dallas dalserf dalton daly_city damascus dammam dana_point danbury dandenong dandenong_north
+dandong dania_beach danvers danville daphne dar_es_salaam darien darlington darndale darras_hall dartford
+dartmouth darton darwen darwin datong davao davenport daventry davie davis dawlish dayton daytona_beach
+de_pere deal dearborn dearborn_heights decatur dedham dee_why deer_park deer_valley deerfield_beach deeside
+deganwy dekalb del_city del_rio deland delano delaware delegacion_cuajimalpa_de_morelos delhi delicias
+delray_beach delta deltona denia denison denpasar denton denver depok derby derry derry_village des_moines
+des_plaines desborough desert_hot_springs desoto detroit devizes dewsbury dhaka diadema diamond_bar dianella
+dickinson didcot didsbury diepsloot dinnington dinuba diss divinopolis dix_hills dixiana diyarbakir djibouti
+dnipro dodge_city dollard_des_ormeaux dollymount dolton dombivli don_benito don_torcuato donabate donaghmede
+doncaster doncaster_east donetsk dongguan donnybrook donnycarney donostia doral dorchester doreen dorking
+dorset dos_hermanas dosquebradas dothan douala douglas douglasville dourados dover downers_grove downey
 downham_market downpatrick dracut draper dreta_de_l_eixample drexel_heights drexel_hill driffield drogheda
 droichead_nua droitwich dronfield droylsden drummondville duarte dubai dubbo dublin dubuque dudley duitama
 dukinfield duluth dumbarton dumfries dun_laoghaire dunboyne duncan duncanville dundalk dundee dundonald
@@ -169,66 +171,66 @@ east_lake_orient_park east_lansing east_london east_los_angeles east_meadow east
 east_moline east_naples east_new_york east_northport east_norwalk east_orange east_palo_alto east_patchogue
 east_pensacola_heights east_peoria east_point east_providence east_ridge east_saint_louis east_tremont
 east_village east_york eastbourne eastleigh eastmont easton eastpointe eastvale eastwood eaton_socon
-eau_claire ebbw_vale ecatepec_de_morelos eccles echo_park ecija eden_prairie edgewater edgewood edgware edina
-edinburg edinburgh edison edmond edmonds edmonton edwardsville egham egypt_lake_leto eibar eixample el_arahal
-el_baix_guinardo el_cajon el_campello el_carmel el_centro el_cerrito el_clot el_dorado_hills el_ejido
-el_guinardo el_masnou el_mirage el_monte el_paso el_poblenou el_prat_de_llobregat el_pueblito el_raval
-el_tigre el_vendrell el_viso_del_alcor elche elda eldersburg elgin elizabeth elizabethtown elk_grove
-elk_grove_village elk_river elkhart elko elland ellenbrook ellesmere_port ellicott_city ellon elm_park
-elmhurst elmira elmont elmwood_park eloy_alfaro elyria embalenhle embu embu_guacu emporia emsworth encanto
-enchanted_hills encinitas encino endeavour_hills enfield enfield_town englewood enid ennis enniscorthy
-enniskillen ensenada ensley enterprise entroncamento enugu envigado epping epsom erandio erbil erechim erie
-erith ermesinde errenteria erskine escada escondido esgueira esher esmeraldas esmoriz esparreguera espinho
-esplugues_de_llobregat esposende essendon essex estancia esteio estepona estero estoril etobicoke euclid
-eugene euless eunapolis eureka evans evanston evansville everett evesham evora ewell ewing exeter exmouth
-extremadura facatativa fafe failsworth fair_lawn fair_oaks fairbanks fairborn fairfax fairfield
-fairfield_heights fairland faisalabad falkirk fall_river fallbrook fallingbrook fallowfield falmouth fanzeres
-far_rockaway fareham fargo faribault faridabad farmers_branch farmington farmington_hills farnborough farnham
-farnworth faro farragut farroupilha fatima faversham fayetteville featherstone federal_way feira
+eau_claire ebbw_vale ecatepec ecatepec_de_morelos eccles echo_park ecija eden_prairie edgewater edgewood
+edgware edina edinburg edinburgh edison edmond edmonds edmonton edwardsville egham egypt_lake_leto eibar
+eixample el_arahal el_baix_guinardo el_cajon el_campello el_carmel el_centro el_cerrito el_clot
+el_dorado_hills el_ejido el_guinardo el_masnou el_mirage el_monte el_paso el_poblenou el_prat_de_llobregat
+el_pueblito el_raval el_tigre el_vendrell el_viso_del_alcor elche elda eldersburg elgin elizabeth
+elizabethtown elk_grove elk_grove_village elk_river elkhart elko elland ellenbrook ellesmere_port
+ellicott_city ellon elm_park elmhurst elmira elmont elmwood_park eloy_alfaro elyria embalenhle embu embu_guacu
+emporia emsworth encanto enchanted_hills encinitas encino endeavour_hills enfield enfield_town englewood enid
+ennis enniscorthy enniskillen ensenada ensley enterprise entroncamento enugu envigado epping epsom erandio
+erbil erechim erie erith ermesinde errenteria erskine escada escondido esgueira esher esmeraldas esmoriz
+esparreguera espinho esplugues esplugues_de_llobregat esposende essendon essex estancia esteio estepona estero
+estoril etobicoke euclid eugene euless eunapolis eureka evans evanston evansville everett evesham evora ewell
+ewing exeter exmouth extremadura facatativa fafe failsworth fair_lawn fair_oaks fairbanks fairborn fairfax
+fairfield fairfield_heights fairland faisalabad falkirk fall_river fallbrook fallingbrook fallowfield falmouth
+fanzeres far_rockaway fareham fargo faribault faridabad farmers_branch farmington farmington_hills farnborough
+farnham farnworth faro farragut farroupilha fatima faversham fayetteville featherstone federal_way feira
 feira_de_santana felanitx felgueiras felixstowe felling feltham ferguson fernandopolis ferndale ferndown
-ferntree_gully ferraz_de_vasconcelos ferrol ferry_pass ferryhill figueira_da_foz figueres financial_district
-findlay finglas firhouse fishers fitchburg flagami flagstaff flatbush flatlands fleet fleetwood fleming_island
-flint flitwick florence florence_graham florencia floriano florianopolis florida floridablanca florin floripa
-florissant flower_mound folkestone folsom fond_du_lac fontana foothill_farms fordham forest_grove forest_hills
-forest_lake forfar formby formiga formosa forres fort_bragg fort_collins fort_dodge fort_hamilton fort_hood
-fort_lauderdale fort_lee fort_mcmurray fort_myers fort_pienc fort_pierce fort_smith fort_walton_beach
-fort_washington fort_wayne fort_worth fortaleza fortuna_foothills foshan foster_city fountain fountain_hills
-fountain_valley fountainebleau four_corners foxrock foz_do_douro foz_do_iguacu framingham framingham_center
-franca francisco_beltrao francisco_morato franco_da_rocha frankfort frankfurt_am_main franklin franklin_square
-frankston frankston_east fraserburgh frederick fredericksburg fredericton freeport freetown fremont
-fresh_meadows fresnillo fresno fridley friendswood frimley frinton_on_sea frisco frodsham frome frontera
-fruit_cove fuencarral_el_pardo fuengirola fuenlabrada fuentes_del_valle fukuoka fullerton funchal
-fuquay_varina fusagasuga fushun fuxin fuzhou fylde gadsden gafanha_da_nazare gage_park gahanna gaillimh
-gainesville gainsborough gaithersburg galapagar galashiels galdakao galdar galesburg galicia gallatin gallup
-galt galveston gamonal gandia garanhuns garcia garden_city garden_grove gardena gardner garfield
-garfield_heights garforth garland garner garstang gary gastonia gateshead gatineau gava gawler gaziantep
-geelong gelligaer general_pico general_roca general_santos geneva georgetown geraldton germantown
-gerrards_cross getafe getxo ghaziabad giffnock gijon gilbert gillette gillingham gilroy girardot_city giron
-girona gisborne giza gladstone glasgow glastonbury glen_avon glen_burnie glen_cove glen_ellyn glen_iris
-glen_waverley glendale glendale_heights glendora glenferrie glenfield glenmore_park glenrothes glenroy
-glenview glenville glossop gloucester gobernador_galvez godalming goianesia goiania goias golborne gold_coast
-golden golden_gate golden_glades golden_valley goldsboro goleta gomez_palacio gondomar goodyear goole
-goose_creek gorakhpur gore gorey gorseinon gosforth goshen gosport goulburn gourock governador_valadares goya
-goyang_si gracia graham gramercy_park granada granadilla_de_abona granby grand_boulevard grand_forks
-grand_island grand_junction grand_prairie grand_rapids grande_prairie grandola grandview grange_hill
-grangemouth granger granite_bay granite_city granollers grantham grants_pass granville grao_de_murviedro
-grapevine grappenhall gravata gravatai gravesend grays grayslake greasby great_bookham great_falls
-great_harwood great_kills great_malvern great_sankey great_wyrley great_yarmouth greater_grand_crossing
-greater_northdale greater_sudbury greeley green green_bay green_valley greenacre greenacres_city greenbelt
-greenburgh greenfield greenford greenhill greenhills greenock greenpoint greensboro greensborough greenville
-greenwood greer gresham greystanes greystones griffin grijo grimsby grove grove_city guacara guadalajara
-guadalajara_de_buga guadalupe guadix guaiba gualeguaychu guamuchil guanajuato guanambi guangzhou guankou
-guarapari guarapuava guaratingueta guarda guarenas guaruja guarulhos guasave guatemala_city guatire guaxupe
-guayaquil guelph guia_de_isora guildford guilford guilin guimaraes guisborough guiseley guiyang gujranwala
-gulfport gulpilhares gurnee gurupi gustavo_adolfo_madero guwahati gwalior gwangju hacienda_heights
-hacienda_la_calera hacienda_santa_fe hackensack hackney haddington hadleigh hadley hadley_wood hagerstown
-haikou hailsham haines_city haiphong hale halesowen halifax hallandale_beach halstead haltom_city hamamatsu
-hamburg hamden hamilton hammond hampton hampton_park hamtramck handan hanford hangzhou hanoi hanover
-hanover_park haora harare harbin harker_heights harlem harlingen harlow harold_wood harpenden harringay
-harrisburg harrison harrisonburg harrogate harrow_on_the_hill hartford hartlepool hartley hartshill hartstown
-harvey harwich haslemere haslingden hastings hatfield hattiesburg haughton_green hauppauge havana havant
-havelock haverfordwest haverhill hawaii hawarden hawick hawthorn hawthorn_south hawthorne haxby haydock hayes
-hayling_island hays hayward haywards_heath hazel_grove hazelwood hazleton heanor heavitree hebburn
+ferntree_gully ferraz ferraz_de_vasconcelos ferrol ferry_pass ferryhill figueira figueira_da_foz figueres
+financial_district findlay finglas firhouse fishers fitchburg flagami flagstaff flatbush flatlands fleet
+fleetwood fleming_island flint flitwick florence florence_graham florencia floriano florianopolis florida
+floridablanca florin floripa florissant flower_mound folkestone folsom fond_du_lac fontana foothill_farms
+fordham forest_grove forest_hills forest_lake forfar formby formiga formosa forres fort_bragg fort_collins
+fort_dodge fort_hamilton fort_hood fort_lauderdale fort_lee fort_mcmurray fort_myers fort_pienc fort_pierce
+fort_smith fort_walton_beach fort_washington fort_wayne fort_worth fortaleza fortuna_foothills foshan
+foster_city fountain fountain_hills fountain_valley fountainebleau four_corners foxrock foz_do_douro
+foz_do_iguacu framingham framingham_center franca francisco_beltrao francisco_morato franco_da_rocha frankfort
+frankfurt_am_main franklin franklin_square frankston frankston_east fraserburgh frederick fredericksburg
+fredericton freeport freetown fremont fresh_meadows fresnillo fresno fridley friendswood frimley
+frinton_on_sea frisco frodsham frome frontera fruit_cove fuencarral_el_pardo fuengirola fuenlabrada
+fuentes_del_valle fukuoka fullerton funchal fuquay_varina fusagasuga fushun fuxin fuzhou fylde gadsden gafanha
+gafanha_da_nazare gage_park gahanna gaillimh gainesville gainsborough gaithersburg galapagar galashiels
+galdakao galdar galesburg galicia gallatin gallup galt galveston gamonal gandia garanhuns garcia garden_city
+garden_grove gardena gardner garfield garfield_heights garforth garland garner garstang gary gastonia
+gateshead gatineau gava gawler gaziantep geelong gelligaer general_pico general_roca general_santos geneva
+georgetown geraldton germantown gerrards_cross getafe getxo ghaziabad giffnock gijon gilbert gillette
+gillingham gilroy girardot_city giron girona gisborne giza gladstone glasgow glastonbury glen_avon glen_burnie
+glen_cove glen_ellyn glen_iris glen_waverley glendale glendale_heights glendora glenferrie glenfield
+glenmore_park glenrothes glenroy glenview glenville glossop gloucester gobernador_galvez godalming goianesia
+goiania goias golborne gold_coast golden golden_gate golden_glades golden_valley goldsboro goleta
+gomez_palacio gondomar goodyear goole goose_creek gorakhpur gore gorey gorseinon gosforth goshen gosport
+goulburn gourock governador_valadares goya goyang_si gracia graham gramercy_park granada granadilla_de_abona
+granby grand_boulevard grand_forks grand_island grand_junction grand_prairie grand_rapids grande_prairie
+grandola grandview grange_hill grangemouth granger granite_bay granite_city granollers grantham grants_pass
+granville grao_de_murviedro grapevine grappenhall gravata gravatai gravesend grays grayslake greasby
+great_bookham great_falls great_harwood great_kills great_malvern great_sankey great_wyrley great_yarmouth
+greater_grand_crossing greater_northdale greater_sudbury greeley green green_bay green_valley greenacre
+greenacres_city greenbelt greenburgh greenfield greenford greenhill greenhills greenock greenpoint greensboro
+greensborough greenville greenwood greer gresham greystanes greystones griffin grijo grimsby grove grove_city
+guacara guadalajara guadalajara_de_buga guadalupe guadix guaiba gualeguaychu guamuchil guanajuato guanambi
+guangzhou guankou guarapari guarapuava guaratingueta guarda guarenas guaruja guarulhos guasave guatemala_city
+guatire guaxupe guayaquil guelph guia_de_isora guildford guilford guilin guimaraes guisborough guiseley
+guiyang gujranwala gulfport gulpilhares gurnee gurupi gustavo_adolfo_madero guwahati gwalior gwangju
+hacienda_heights hacienda_la_calera hacienda_santa_fe hackensack hackney haddington hadleigh hadley
+hadley_wood hagerstown haikou hailsham haines_city haiphong hale halesowen halifax hallandale_beach halstead
+haltom_city hamamatsu hamburg hamden hamilton hammond hampton hampton_park hamtramck handan hanford hangzhou
+hanoi hanover hanover_park haora harare harbin harker_heights harlem harlingen harlow harold_wood harpenden
+harringay harrisburg harrison harrisonburg harrogate harrow_on_the_hill hartford hartlepool hartley hartshill
+hartstown harvey harwich haslemere haslingden hastings hatfield hattiesburg haughton_green hauppauge havana
+havant havelock haverfordwest haverhill hawaii hawarden hawick hawthorn hawthorn_south hawthorne haxby haydock
+hayes hayling_island hays hayward haywards_heath hazel_grove hazelwood hazleton heanor heavitree hebburn
 heckmondwike hedge_end hedon hefei hegang helena helensburgh hell_s_kitchen hellin helston hemel_hempstead
 hemet hempstead hemsworth henderson hendersonville hengyang henley_on_thames henlow hercules hereford
 hermosillo hernani herndon herne_bay heroica_guaymas heroica_matamoros heroica_zitacuaro herriman hertford
@@ -251,52 +253,53 @@ indore ingenio ingleby_greenhow inglewood inglewood_finn_hill inkster inver_grov
 inverness inverurie iowa iowa_city ipanema ipatinga ipiales ipoh ipojuca ipswich iquique iquitos irapuato
 irati irece irlam irondequoit ironville irun irvine irving irving_park irvington isfahan isla_cristina
 isla_vista islamabad isle_of_lewis isleworth islington issaquah istanbul itabaiana itaberaba itabira itaborai
-itabuna itacoatiara itaguai itagui itaituba itajai itajuba itamaraju itanhaem itapecerica_da_serra itaperuna
-itapetinga itapetininga itapeva itapevi itapipoca itapira itaquaquecetuba itaquera itatiba itauna ithaca
-ituiutaba itumbiara iturrama ivybridge ixtapa_zihuatanejo ixtapaluca izhevsk izmir iztacalco iztapalapa
+itabuna itacoatiara itaguai itagui itaituba itajai itajuba itamaraju itanhaem itapecerica itapecerica_da_serra
+itaperuna itapetinga itapetininga itapeva itapevi itapipoca itapira itaquaquecetuba itaquera itatiba itauna
+ithaca ituiutaba itumbiara iturrama ivybridge ixtapa_zihuatanejo ixtapaluca izhevsk izmir iztacalco iztapalapa
 jabalpur jaboatao jaboatao_dos_guararapes jaboticabal jacarei jackson jackson_heights jacksonville
 jacksonville_beach jacobina jaen jaipur jakarta jalandhar jalisco jamaica jamaica_plain jamestown jamshedpur
-janauba jandira janesville japeri jaragua_do_sul jardim_paulista jarrow jatai javea jeddah jefferson_city
-jeffersontown jeffersonville jenks jeonju jequie jerez_de_la_frontera jersey_city jerusalem ji_parana jieyang
-jilin jinan jinzhou jiutepec joao_monlevade joao_pessoa jobstown jodhpur johannesburg johns_creek johnson_city
-johnston johnstone johor_bahru joinville joliet joliette jonesboro jonquiere joplin jose_c_paz juarez
-juazeiro_do_norte juchitan_de_zaragoza juiz_de_fora juliaca jumilla junction_city jundiai juneau junin jupiter
-jurupa_valley kabul kaduna kahriz kahului kaifeng kailua kalamazoo kalispell kallangur kalyan kamloops kampala
-kampung_baru_subang kanasin kanata kaneohe kankakee kannapolis kano kanpur kansas kansas_city kaohsiung
-karachi karaj kathmandu kawasaki kaysville kazan kearney kearns kearny kearsley keene keighley keizer keller
-kellyville kelowna kempston kempston_hardwick ken_caryl kendal kendale_lakes kendall kendall_west kenilworth
-kenmore kenner kennesaw kennewick kenosha kensington kent kentucky kentwood kermanshah kernersville kerrville
-kesgrave keswick kettering kew_gardens_hills key_west keynsham keysborough keystone kharkiv khartoum khulna
-kidderminster kidlington kidsgrove kigali kihei kilcock kildare kilkenny killamarsh killeen killester
-kilmarnock kilquade kilsyth kilwinning kimberley king_s_lynn kingman kings_bridge kingsport kingsteignton
-kingston kingston_upon_hull kingston_upon_thames kingsville kingswinford kingswood kinsealy_drinan kinshasa
-kinston kippax kirby_muxloe kirk_sandall kirkby kirkby_in_ashfield kirkcaldy kirkham kirkintilloch kirkland
-kirkuk kirkwood kirwan kiryas_joel kissimmee kitakyushu kitchener klamath_falls klang klerksdorp knaresborough
-knocklyon knottingley knowle knoxville knutsford kobe kokomo kolkata koln konya koreatown kota kota_bharu
-kotli kowloon krakow krasnodar krasnoyarsk kroonstad krugersdorp kryvyi_rih kuala_lumpur kumamoto kumasi
-kunming kunshan kwinana kyiv kyle kyoto l_alfas_del_pi l_hospitalet_de_llobregat la_bonanova la_bordeta
-la_canada_flintridge la_crosse la_dorada la_habra la_haute_saint_charles la_jolla la_laguna la_marina_de_port
-la_mesa la_mirada la_oliva la_orotava la_paz la_piedad la_pintana la_plata la_pobla_de_vallbona la_porte
-la_prairie la_presa la_prosperitat la_puente la_quinta la_rinconada la_rioja la_sagrera la_serena la_vergne
-la_verne la_vila_de_gracia lacey ladera_ranch ladner lafayette lagarto lages lagoa lagos lagos_de_moreno
-lagrange laguna laguna_beach laguna_de_duero laguna_hills laguna_niguel lahore lajeado lake_charles
-lake_elsinore lake_forest lake_havasu_city lake_in_the_hills lake_jackson lake_magdalene lake_oswego
-lake_ridge lake_ronkonkoma lake_stevens lake_worth lake_worth_corridor lakeland lakeside lakeville lakewood
-lalin lalor lamego lancaster lancing land_o_lakes landover langfang langford langley langwarrin lansing
-lanzhou lapa laplace laporte laramie laranjeira laranjeiro larbert laredo largo largs larkhall larne
-las_cruces las_piedras las_rozas_de_madrid las_torres_de_cotillas las_vegas latham lathrop latina
-lauderdale_lakes lauderhill launceston laurel laurelton lauro_de_freitas laval lavapies lavradio lavras
-lawndale lawrence lawrenceville lawton layton laytown league_city leamington leander leatherhead leavenworth
-leawood lebanon leblon lebrija leca_da_palmeira leca_do_bailio lee_s_summit leeds leek leesburg leganes lehi
-lehigh_acres leicester leigh leighton_buzzard leioa leiria leisure_city leixlip leme lemon_grove lemoore
-lencois_paulista lenexa lennox lents leominster leon leon_de_los_aldama leopoldina lepe les_corts
-letchworth_garden_city lethbridge letterkenny levin levis levittown lewes lewisham lewiston lewiston_orchards
-lewisville lexington lexington_fayette leyland liaoyang liberal liberty libertyville lichfield lijiang
-lilongwe lima limavady limeira linares lincoln lincoln_park lincoln_square lincolnia linda_a_velha linden
-lindenhurst lindsay linhares linlithgow lino_lakes lins linton_hall lisboa lisbon lisburn liskeard lisle
-litherland little_bray little_elm little_hulton little_lever little_rock littleborough littlehampton littleton
-livermore liverpool liversedge livingston livonia llandudno llanelli llantrisant llantwit_major llefia lleida
-lliria lloret_de_mar lloydminster llucmajor lo_prado loch_garman lochearn lockport lodi lodz lofthouse logan
+janauba jandira janesville japeri jaragua jaragua_do_sul jardim_paulista jarrow jatai javea jeddah
+jefferson_city jeffersontown jeffersonville jenks jeonju jequie jerez_de_la_frontera jersey_city jerusalem
+ji_parana jieyang jilin jinan jinzhou jiutepec joao_monlevade joao_pessoa jobstown jodhpur johannesburg
+johns_creek johnson_city johnston johnstone johor_bahru joinville joliet joliette jonesboro jonquiere joplin
+jose_c_paz juarez juazeiro juazeiro_do_norte juchitan juchitan_de_zaragoza juiz_de_fora juliaca jumilla
+junction_city jundiai juneau junin jupiter jurupa_valley kabul kaduna kahriz kahului kaifeng kailua kalamazoo
+kalispell kallangur kalyan kamloops kampala kampung_baru_subang kanasin kanata kaneohe kankakee kannapolis
+kano kanpur kansas kansas_city kaohsiung karachi karaj kathmandu kawasaki kaysville kazan kearney kearns
+kearny kearsley keene keighley keizer keller kellyville kelowna kempston kempston_hardwick ken_caryl kendal
+kendale_lakes kendall kendall_west kenilworth kenmore kenner kennesaw kennewick kenosha kensington kent
+kentucky kentwood kermanshah kernersville kerrville kesgrave keswick kettering kew_gardens_hills key_west
+keynsham keysborough keystone kharkiv khartoum khulna kidderminster kidlington kidsgrove kigali kihei kilcock
+kildare kilkenny killamarsh killeen killester kilmarnock kilquade kilsyth kilwinning kimberley king_s_lynn
+kingman kings_bridge kingsport kingsteignton kingston kingston_upon_hull kingston_upon_thames kingsville
+kingswinford kingswood kinsealy_drinan kinshasa kinston kippax kirby_muxloe kirk_sandall kirkby
+kirkby_in_ashfield kirkcaldy kirkham kirkintilloch kirkland kirkuk kirkwood kirwan kiryas_joel kissimmee
+kitakyushu kitchener klamath_falls klang klerksdorp knaresborough knocklyon knottingley knowle knoxville
+knutsford kobe kokomo kolkata koln konya koreatown kota kota_bharu kotli kowloon krakow krasnodar krasnoyarsk
+kroonstad krugersdorp kryvyi_rih kuala_lumpur kumamoto kumasi kunming kunshan kwinana kyiv kyle kyoto
+l_alfas_del_pi l_hospitalet_de_llobregat la_bonanova la_bordeta la_canada_flintridge la_crosse la_dorada
+la_habra la_haute_saint_charles la_jolla la_laguna la_marina_de_port la_mesa la_mirada la_oliva la_orotava
+la_paz la_piedad la_pintana la_plata la_pobla_de_vallbona la_porte la_prairie la_presa la_prosperitat
+la_puente la_quinta la_rinconada la_rioja la_sagrera la_serena la_vergne la_verne la_vila_de_gracia lacey
+ladera_ranch ladner lafayette lagarto lages lagoa lagos lagos_de_moreno lagrange laguna laguna_beach
+laguna_de_duero laguna_hills laguna_niguel lahore lajeado lake_charles lake_elsinore lake_forest
+lake_havasu_city lake_in_the_hills lake_jackson lake_magdalene lake_oswego lake_ridge lake_ronkonkoma
+lake_stevens lake_worth lake_worth_corridor lakeland lakeside lakeville lakewood lalin lalor lamego lancaster
+lancing land_o_lakes landover langfang langford langley langwarrin lansing lanzhou lapa laplace laporte
+laramie laranjeira laranjeiro larbert laredo largo largs larkhall larne las_cruces las_piedras
+las_rozas_de_madrid las_torres_de_cotillas las_vegas latham lathrop latina lauderdale_lakes lauderhill
+launceston laurel laurelton lauro_de_freitas laval lavapies lavradio lavras lawndale lawrence lawrenceville
+lawton layton laytown league_city leamington leander leatherhead leavenworth leawood lebanon leblon lebrija
+leca_da_palmeira leca_do_bailio lee_s_summit leeds leek leesburg leganes lehi lehigh_acres leicester leigh
+leighton_buzzard leioa leiria leisure_city leixlip leme lemon_grove lemoore lencois_paulista lenexa lennox
+lents leominster leon leon_de_los_aldama leopoldina lepe les_corts letchworth_garden_city lethbridge
+letterkenny levin levis levittown lewes lewisham lewiston lewiston_orchards lewisville lexington
+lexington_fayette leyland liaoyang liberal liberty libertyville lichfield lijiang lilongwe lima limavady
+limeira linares lincoln lincoln_park lincoln_square lincolnia linda_a_velha linden lindenhurst lindsay
+linhares linlithgow lino_lakes lins linton_hall lisboa lisbon lisburn liskeard lisle litherland little_bray
+little_elm little_hulton little_lever little_rock littleborough littlehampton littleton livermore liverpool
+liversedge livingston livonia llandudno llanelli llantrisant llantwit_major llefia lleida lliria lloret
+lloret_de_mar lloydminster llucmajor lo_prado loch_garman lochearn lockport lodi lodz lofthouse logan
 logan_city logan_square logrono loja loma_linda lombard lome lomita lompoc london londonderry_county_borough
 londres londrina long_beach long_branch long_eaton long_island_city longfield longford longmont longsight
 longton longueuil longview lora_del_rio lorain lorca lordelo lorena los_altos los_andes los_angeles los_banos
@@ -307,35 +310,36 @@ lucan lucena lucknow ludhiana ludlow lufkin lugo luimneach lujan lumberton luoya
 lutterworth luziania lviv lymington lymm lynchburg lynn lynn_haven lynnwood lynwood lytham_st_annes
 mablethorpe mableton macae macapa macclesfield maceio machala machesney_park machico mackay macon madera
 madison madison_heights madrid madurai maesteg mafra magangue magdalena_contreras magherafelt maghull magna
-mahwah maia maicao maidenhead maidstone maiduguri maine mairena_del_alcor mairena_del_aljarafe mairipora
-maitland majadahonda makassar malaga malahide malambo malang malden maldon maldonado malgrat_de_mar malingao
-mallorca mallow maltby malvern_east manacapuru manacor managua manassas manaus manchester mandalay mandan
-mandurah mangere mangotsfield manhattan manhattan_beach manhuacu manila manises manitowoc manizales mankato
-manlleu manresa mansfield mansfield_city mansfield_woodhouse manta manteca manukau_city manzanares manzanillo
-maple_grove maple_heights maple_ridge maple_valley maplewood maputo mar_del_plata maraba maracaibo maracanau
-maracay maracena marana maranhao marbella march marchena marechal_deodoro margaride margate mariana marica
-maricopa marietta marilia marin marina maringa marinha_grande marino marion market_deeping market_drayton
-market_harborough market_warsop markham marlboro marlborough marlow maroubra marple marquette marrakesh
-marratxi marrero marrickville marseille marshall marshalltown martinez martinez_de_la_torre martorell martos
-maryland maryland_heights maryport marysville maryvale maryville mascouche mashhad mason mason_city maspalomas
-maspeth massachusetts massama massapequa massillon masterton matao mataro matehuala matlock matola matosinhos
-matthews maturin maua mauldin mayfield maynooth maywood mazarron mazatlan mbuji_mayi mcallen mcdonough mchenry
-mckinney mclean mcminnville meadow_woods meads mecca mechanicsville medan medellin medford medicine_hat medina
-medina_del_campo meerut mehlville mejorada_del_campo melbourne melbourne_city_centre melilla melipilla
-melksham melo melres melrose melrose_park meltham_mills melton_mowbray memphis mendip mendoza menifee
-menlo_park menomonee_falls mentor mequon merced mercedes mercer_island mercerville_hamilton_square merida
-meriden meridian merlo merrick merrillville merrimack merritt_island merrylands merthyr_tydfil mesa mesquite
-metairie metairie_terrace methil methuen mexborough mexicali mexico_city miami miami_beach miami_gardens
-miami_lakes miamisburg michigan michigan_city middelburg middle_river middle_village middleborough
-middlesbrough middleton middletown middlewich midland midleton midlothian midrand midsomer_norton midvale
-midwest_city mieres miguel_hidalgo mijas milagro milan mildenhall mildura milford milford_haven milford_mill
-mililani_town mill_creek mill_park millbrae millcreek millville milngavie milnrow milpitas milton
-milton_keynes milwaukee milwaukie minas minas_gerais minatitlan minehead minneapolis minnetonka
-minnetonka_mills minot minsk mint_hill mira_mesa mirabel miramar miranda_de_ebro mirandela mirfield mishawaka
-mislata mission mission_bend mission_district mission_viejo mississauga mississippi missoula missouri
-missouri_city mitcham moana mobile mococa modesto moema mogadishu mogan mogi_das_cruzes mogi_guacu mogi_mirim
-moguer moimenta_da_beira moita mokopane mold molina_de_segura moline molins_de_rei mollet_del_valles mombasa
-monaghan moncada moncao moncloa_aravaca monclova moncton monforte_de_lemos mongagua monkstown monmouth monroe
+mahwah maia maicao maidenhead maidstone maiduguri maine mairena mairena_del_alcor mairena_del_aljarafe
+mairipora maitland majadahonda makassar malaga malahide malambo malang malden maldon maldonado malgrat
+malgrat_de_mar malingao mallorca mallow maltby malvern_east manacapuru manacor managua manassas manaus
+manchester mandalay mandan mandurah mangere mangotsfield manhattan manhattan_beach manhuacu manila manises
+manitowoc manizales mankato manlleu manresa mansfield mansfield_city mansfield_woodhouse manta manteca
+manukau_city manzanares manzanillo maple_grove maple_heights maple_ridge maple_valley maplewood maputo
+mar_del_plata maraba maracaibo maracanau maracay maracena marana maranhao marbella march marchena
+marechal_deodoro margaride margate mariana marica maricopa marietta marilia marin marina maringa
+marinha_grande marino marion market_deeping market_drayton market_harborough market_warsop markham marlboro
+marlborough marlow maroubra marple marquette marrakesh marratxi marrero marrickville marseille marshall
+marshalltown martinez martinez_de_la_torre martorell martos maryland maryland_heights maryport marysville
+maryvale maryville mascouche mashhad mason mason_city maspalomas maspeth massachusetts massama massapequa
+massillon masterton matao mataro matehuala matlock matola matosinhos matthews maturin maua mauldin mayfield
+maynooth maywood mazarron mazatlan mbuji_mayi mcallen mcdonough mchenry mckinney mclean mcminnville
+meadow_woods meads mecca mechanicsville medan medellin medford medicine_hat medina medina_del_campo meerut
+mehlville mejorada_del_campo melbourne melbourne_city_centre melilla melipilla melksham melo melres melrose
+melrose_park meltham_mills melton_mowbray memphis mendip mendoza menifee menlo_park menomonee_falls mentor
+mequon merced mercedes mercer_island mercerville_hamilton_square merida meriden meridian merlo merrick
+merrillville merrimack merritt_island merrylands merthyr_tydfil mesa mesquite metairie metairie_terrace methil
+methuen mexborough mexicali mexico_city miami miami_beach miami_gardens miami_lakes miamisburg michigan
+michigan_city middelburg middle_river middle_village middleborough middlesbrough middleton middletown
+middlewich midland midleton midlothian midrand midsomer_norton midvale midwest_city mieres miguel_hidalgo
+mijas milagro milan mildenhall mildura milford milford_haven milford_mill mililani_town mill_creek mill_park
+millbrae millcreek millville milngavie milnrow milpitas milton milton_keynes milwaukee milwaukie minas
+minas_gerais minatitlan minehead minneapolis minnetonka minnetonka_mills minot minsk mint_hill mira_mesa
+mirabel miramar miranda_de_ebro mirandela mirfield mishawaka mislata mission mission_bend mission_district
+mission_viejo mississauga mississippi missoula missouri missouri_city mitcham moana mobile mococa modesto
+moema mogadishu mogan mogi_das_cruzes mogi_guacu mogi_mirim moguer moimenta moimenta_da_beira moita mokopane
+mold molina molina_de_segura moline molins molins_de_rei mollet mollet_del_valles mombasa monaghan moncada
+moncao moncloa_aravaca monclova moncton monforte monforte_de_lemos mongagua monkstown monmouth monroe
 monroeville monrovia monsanto montana montcada_i_reixac montclair monte_estoril montebello montecanal
 montelibano montemor_o_novo montenegro monterey monterey_park monteria monterrey montes_claros montevideo
 montgomery montgomery_village montijo montilla montreal montrose montville_center mooca moore mooresville
@@ -350,9 +354,9 @@ murfreesboro muriae murphy murray murrieta murrysville muscat muscatine muskego 
 mustang mutxamel muzaffarabad myrtle_beach mysore n_djamena naas nacogdoches nagoya nagpur nailsea nairn
 nairobi najafgarh nampa nanaimo nanchang nanchong nanjing nanning nantong nantwich napa naperville napier
 naples narela naron narre_warren narre_warren_south nashik nashua nashville natahoyo natal natick
-national_city naucalpan_de_juarez naugatuck navalcarnero navan navarre navas navegantes navi_mumbai navojoa
-nay_pyi_taw near_north_side near_south_side neath nebraska necochea needham neenah neiva nelson nelspruit
-nenagh nenagh_bridge nepean nerja neston neuquen nevada new_albany new_bedford new_berlin new_bern
+national_city naucalpan naucalpan_de_juarez naugatuck navalcarnero navan navarre navas navegantes navi_mumbai
+navojoa nay_pyi_taw near_north_side near_south_side neath nebraska necochea needham neenah neiva nelson
+nelspruit nenagh nenagh_bridge nepean nerja neston neuquen nevada new_albany new_bedford new_berlin new_bern
 new_braunfels new_brighton new_britain new_brunswick new_castle new_city new_haven new_hope new_iberia
 new_jersey new_lenox new_london new_malden new_mexico new_mills new_milton new_orleans new_plymouth
 new_rochelle new_romney new_ross new_smyrna_beach new_south_memphis new_springville new_westminster new_york
@@ -373,15 +377,15 @@ norwalk norwich norwood nossa_senhora_do_socorro notre_dame_de_grace nottingham 
 nova_friburgo nova_iguacu nova_lima nova_odessa nova_york novato novelda novi novo_hamburgo novosibirsk
 nowrangapur nueva_york nuevo_laredo nuneaton nutley nyc o_fallon oadby oak_creek oak_forest oak_harbor
 oak_hill oak_lawn oak_park oak_ridge oakdale oakham oakland oakland_park oakleaf_plantation oakley oakton
-oakville oamaru oaxaca obera obidos ocala ocana oceanside ocoee ocotlan ocumare_del_tuy odenton odessa
+oakville oamaru oaxaca obera obidos ocala ocana oceanside ocoee ocotlan ocumare ocumare_del_tuy odenton odessa
 odivelas oeiras ogden ohio oildale ojo_de_agua okanagan okayama okemos oklahoma oklahoma_city olathe olavarria
 old_bridge oldbawn oldbury oldham oleiros olesa_de_montserrat olhao olimpia olinda oliva olivais olive_branch
-oliveira_de_azemeis oliveira_do_douro oliver_valdefierro olney olot olympia omagh omaha omdurman omsk onda
-ontario ontinyent opelika opportunity oran orange orangevale orangeville orcutt ordos oregon oregon_city orem
-orihuela orillia orizaba orkney orland_park orlando ormond_beach ormskirk oro_valley orpington osaka osasco
-oshawa oshkosh osorno ossett ossining oswego oswestry otley ottawa ottumwa ouagadougou ourem ourense ourinhos
-ouro_preto ovalle ovar overland_park oviedo owasso owatonna owen_sound owensboro owings_mills oxford oxnard
-oxon_hill_glassmanor oxted ozone_park paarl pacatuba pace pachuca_de_soto pacifica paco_de_arcos padang
+oliveira oliveira_de_azemeis oliveira_do_douro oliver_valdefierro olney olot olympia omagh omaha omdurman omsk
+onda ontario ontinyent opelika opportunity oran orange orangevale orangeville orcutt ordos oregon oregon_city
+orem orihuela orillia orizaba orkney orland_park orlando ormond_beach ormskirk oro_valley orpington osaka
+osasco oshawa oshkosh osorno ossett ossining oswego oswestry otley ottawa ottumwa ouagadougou ourem ourense
+ourinhos ouro_preto ovalle ovar overland_park oviedo owasso owatonna owen_sound owensboro owings_mills oxford
+oxnard oxon_hill_glassmanor oxted ozone_park paarl pacatuba pace pachuca_de_soto pacifica paco_de_arcos padang
 padiham paducah pahrump paignton paiporta paisley pajara pakenham palafrugell palamos palatine palembang
 palencia palermo palhoca palisades_park palm_bay palm_beach_gardens palm_city palm_coast palm_desert
 palm_harbor palm_river_clair_mel palm_springs palm_valley palma palma_del_rio palmas palmdale palmela
@@ -416,44 +420,45 @@ poughkeepsie poulton_le_fylde pouso_alegre povoa_de_santa_iria povoa_de_santo_ad
 poynton poza_rica_de_hidalgo pozuelo_de_alarcon prague praia_grande prairie_village prairieville prattville
 premia_de_mar prenton prescot prescott prescott_valley presidencia_roque_saenz_pena presidente_prudente
 prestatyn preston prestonpans prestwich prestwick pretoria prichard priego_de_cordoba primer_ensanche
-prince_albert prince_edward prince_george princeton prior_lake provenals_del_poblenou providence provo prudhoe
-pucallpa pucol pudsey puebla pueblo pueblo_west puente_alto puente_de_vallecas puente_genil puerto_cabello
-puerto_de_la_cruz puerto_del_carmen puerto_del_rosario puerto_eldorado puerto_la_cruz puerto_madryn
-puerto_montt puerto_real puerto_vallarta puertollano pukekohe_east pullman punchbowl pune puno punta_alta
-punta_arenas purfleet purley puyallup puyang puyang_chengguanzhen pyle pyongyang qingdao qinhuangdao qiqihar
-quakers_hill quart_de_poblet quarteira quebec queen_creek queens queens_village queensbury queensland
-queenstown queimados queluz quetta quevedo quezon_city quibdo quillota quilmes quilpue quincy quinta_do_conde
-quinte_west quito quixada ra_s_bayrut rabat racine radcliff radcliffe radnor rafaela raheny rahim_yar_khan
-rahway rainhill raipur rajkot rajshahi raleigh ramada ramona ramos_arizpe ramsbottom ramsey ramsgate rancagua
-ranchi rancho_cordova rancho_cucamonga rancho_palos_verdes rancho_penasquitos rancho_san_diego
-rancho_santa_margarita randallstown randburg randfontein randolph randwick rapid_city rastrick rathgar
-rathmines ratoath rawalpindi rawmarsh rawtenstall rayleigh raymore raytown reading real realejo_alto rebordosa
-recife reconquista red_deer redan redcar redding redditch redencao redford redhill redlands redmond redondela
-redondo_beach redruth redwood_city reedley regina registro rego_park reigate reisterstown renfrew reno renton
-repentigny requena resende reservoir resistencia reston retford retiro reus revere rexburg reynoldsburg
-reynosa rhondda rhosllanerchrugog rhyl rialto ribarroja_del_turia ribeira ribeirao_das_neves ribeirao_pires
-ribeirao_preto richards_bay richardson richfield richland richmond richmond_hill richmond_west rickmansworth
-ridgecrest ridgeland ridgewood riga rimouski rincon_de_la_victoria ringsend ringwood rio_branco rio_claro
-rio_cuarto rio_das_ostras rio_de_janeiro rio_de_mouro rio_do_sul rio_gallegos rio_grande rio_largo rio_maior
-rio_rancho rio_tercero rio_tinto rio_verde riobamba riohacha rionegro ripley ripollet ripon risca
-rivas_vaciamadrid rivera riverbank riverside riverton riverview riviera_beach riyadh roanoke robina rochdale
-rochester rochester_hills rochford rock_forest rock_hill rock_island rock_springs rockford rockhampton
-rockingham rockledge rocklin rockville rockville_centre rockwall rocky_mount rocky_river rogers rogers_park
-rohini rohnert_park rojales rolandia rolla rolling_meadows rome romeoville romford romsey romulus ronda
-rondonopolis roodepoort roquetas_de_mar rosario rosarito roscommon roscrea rose_hill roseburg rosedale roselle
-rosemead rosemont rosemount rosenberg roses roseville ross_on_wye rossendale rostov_na_donu roswell rosyth
-rota rotherham rotorua rotterdam rottingdean round_lake_beach round_rock rouyn_noranda rowland_heights rowlett
-rowville roxburgh_park royal_leamington_spa royal_oak royal_palm_beach royal_tunbridge_wells
-royal_wootton_bassett royston royton rubi rubidoux rugby rugeley ruislip runcorn rushden russellville
-rustenburg rustington ruston rutherglen ryde ryhope ryton sabadell sabanalarga sacavem sachse sacramento
-saffron_walden saginaw saginaw_township_north sagrada_familia saguenay sagunto sahuarita sahuayo_de_morelos
-saint_albans saint_andrews saint_bruno_de_montarville saint_charles saint_clair_shores saint_cloud
-saint_constant saint_eustache saint_george saint_georges saint_hyacinthe saint_jean_sur_richelieu saint_jerome
-saint_john saint_joseph saint_kilda saint_laurent saint_leonard saint_leonards_on_sea saint_louis_park
-saint_neots saint_paul saint_peters saint_petersburg sainte_julie sainte_therese saitama sakai
-salaberry_de_valleyfield salamanca sale salem salford salina salina_cruz salinas salisbury sallins sallynoggin
-salou salt salt_lake_city salta saltash saltcoats saltillo salto salvador sama samara sammamish samora_correia
-sampa san_andres_del_rabanedo san_andres_tuxtla san_angelo san_antonio san_bartolome san_bartolome_de_tirajana
+prince_albert prince_edward prince_george princeton prior_lake provenals provenals_del_poblenou providence
+provo prudhoe pucallpa pucol pudsey puebla pueblo pueblo_west puente_alto puente_de_vallecas puente_genil
+puerto_cabello puerto_de_la_cruz puerto_del_carmen puerto_del_rosario puerto_eldorado puerto_la_cruz
+puerto_madryn puerto_montt puerto_real puerto_vallarta puertollano pukekohe_east pullman punchbowl pune puno
+punta_alta punta_arenas purfleet purley puyallup puyang puyang_chengguanzhen pyle pyongyang qingdao
+qinhuangdao qiqihar quakers_hill quart_de_poblet quarteira quebec queen_creek queens queens_village queensbury
+queensland queenstown queimados queluz quetta quevedo quezon_city quibdo quillota quilmes quilpue quincy
+quinta_do_conde quinte_west quito quixada ra_s_bayrut rabat racine radcliff radcliffe radnor rafaela raheny
+rahim_yar_khan rahway rainhill raipur rajkot rajshahi raleigh ramada ramona ramos_arizpe ramsbottom ramsey
+ramsgate rancagua ranchi rancho_cordova rancho_cucamonga rancho_palos_verdes rancho_penasquitos
+rancho_san_diego rancho_santa_margarita randallstown randburg randfontein randolph randwick rapid_city
+rastrick rathgar rathmines ratoath rawalpindi rawmarsh rawtenstall rayleigh raymore raytown reading real
+realejo_alto rebordosa recife reconquista red_deer redan redcar redding redditch redencao redford redhill
+redlands redmond redondela redondo_beach redruth redwood_city reedley regina registro rego_park reigate
+reisterstown renfrew reno renton repentigny requena resende reservoir resistencia reston retford retiro reus
+revere rexburg reynoldsburg reynosa rhondda rhosllanerchrugog rhyl rialto ribarroja ribarroja_del_turia
+ribeira ribeirao ribeirao_das_neves ribeirao_pires ribeirao_preto richards_bay richardson richfield richland
+richmond richmond_hill richmond_west rickmansworth ridgecrest ridgeland ridgewood riga rimouski
+rincon_de_la_victoria ringsend ringwood rio_branco rio_claro rio_cuarto rio_das_ostras rio_de_janeiro
+rio_de_mouro rio_do_sul rio_gallegos rio_grande rio_largo rio_maior rio_rancho rio_tercero rio_tinto rio_verde
+riobamba riohacha rionegro ripley ripollet ripon risca rivas_vaciamadrid rivera riverbank riverside riverton
+riverview riviera_beach riyadh roanoke robina rochdale rochester rochester_hills rochford rock_forest
+rock_hill rock_island rock_springs rockford rockhampton rockingham rockledge rocklin rockville
+rockville_centre rockwall rocky_mount rocky_river rogers rogers_park rohini rohnert_park rojales rolandia
+rolla rolling_meadows rome romeoville romford romsey romulus ronda rondonopolis roodepoort roquetas_de_mar
+rosario rosarito roscommon roscrea rose_hill roseburg rosedale roselle rosemead rosemont rosemount rosenberg
+roses roseville ross_on_wye rossendale rostov_na_donu roswell rosyth rota rotherham rotorua rotterdam
+rottingdean round_lake_beach round_rock rouyn_noranda rowland_heights rowlett rowville roxburgh_park
+royal_leamington_spa royal_oak royal_palm_beach royal_tunbridge_wells royal_wootton_bassett royston royton
+rubi rubidoux rugby rugeley ruislip runcorn rushden russellville rustenburg rustington ruston rutherglen ryde
+ryhope ryton sabadell sabanalarga sacavem sachse sacramento saffron_walden saginaw saginaw_township_north
+sagrada_familia saguenay sagunto sahuarita sahuayo sahuayo_de_morelos saint_albans saint_andrews
+saint_bruno_de_montarville saint_charles saint_clair_shores saint_cloud saint_constant saint_eustache
+saint_george saint_georges saint_hyacinthe saint_jean_sur_richelieu saint_jerome saint_john saint_joseph
+saint_kilda saint_laurent saint_leonard saint_leonards_on_sea saint_louis_park saint_neots saint_paul
+saint_peters saint_petersburg sainte_julie sainte_therese saitama sakai salaberry salaberry_de_valleyfield
+salamanca sale salem salford salina salina_cruz salinas salisbury sallins sallynoggin salou salt
+salt_lake_city salta saltash saltcoats saltillo salto salvador sama samara sammamish samora_correia sampa
+san_andres_del_rabanedo san_andres_tuxtla san_angelo san_antonio san_bartolome san_bartolome_de_tirajana
 san_benito san_bernardino san_bernardo san_blas_canillejas san_bruno san_carlos san_carlos_de_bariloche
 san_clemente san_cristobal san_diego san_dimas san_felipe san_fernando san_fernando_de_henares san_francisco
 san_francisco_del_rincon san_gabriel san_isidro san_jacinto san_javier san_jose san_jose_de_mayo
@@ -462,7 +467,7 @@ san_leandro san_lorenzo san_luis san_luis_obispo san_luis_potosi san_luis_rio_co
 san_mateo san_mateo_atenco san_miguel san_miguel_de_allende san_miguel_de_tucuman san_pablo san_pedro
 san_pedro_de_alcantara san_pedro_de_jujuy san_pedro_del_pinatar san_pedro_garza_garcia san_rafael san_ramon
 san_roque san_salvador_de_jujuy san_salvador_tizatlalli san_tan_valley san_vicent_del_raspeig sanaa sandbach
-sandown sandusky sandy sandy_hills sandy_springs sandyford sandymount sanford sanger sangli
+sandown sandusky sandy sandy_hills sandy_springs sandyford sandymount sanford sanger sangli sanlucar
 sanlucar_de_barrameda sant_adria_de_besos sant_andreu sant_antoni sant_antoni_de_portmany
 sant_boi_de_llobregat sant_cugat_del_valles sant_feliu_de_guixols sant_feliu_de_llobregat sant_gervasi_galvany
 sant_joan_despi sant_marti sant_marti_de_provencals sant_pere_de_ribes sant_quirze_del_valles
@@ -485,26 +490,26 @@ sarandi sarasota saratoga saratoga_springs saratov sarnia sarria sarria_sant_ger
 sault_ste_marie savage savannah savassi sayreville sayreville_junction scaggsville scalby scarborough
 schaumburg schenectady schererville schertz scotch_plains scottsdale scranton scunthorpe seaford seaham
 seal_beach searcy seaside seatac seaton_delaval seattle sebastian security_widefield sedalia segovia seguin
-segundo_ensanche selby selho selma selsey semarang semelhe senador_canedo sendai senhor_do_bonfim
-senhora_da_hora seongnam_si seoul sept_iles sequeira seropedica serra serra_talhada serrinha sertaozinho
-sesimbra sestao sete_lagoas setubal sevenoaks severn severna_park sevilla shaker_heights shakopee shanghai
-shangyu shankill shannon shantou shaoguan sharjah shawinigan shawnee sheboygan sheepshead_bay sheerness
-sheffield shefford shelby shelbyville shelton shenyang shenzhen shepparton shepperton shepshed shepton_mallet
-sherborne sherbrooke sherman sherman_oaks sherwood sherwood_park shijiazhuang shildon shipley shiraz
-shirebrook shirley shivaji_nagar shiyan shizuoka shoreham_by_sea shoreline shoreview short_pump shortlands
-shreveport shrewsbury shuangyashan sicklerville sidcup sidmouth sidney sierra_vista silao silla silver_firs
-silver_lake silver_spring silves simi_valley simoes_filho simpsonville sincelejo sines sinfin singapore sinop
-sintra sioux_city sioux_falls sitges sittingbourne situbondo skegness skelmersdale skerries skipton skokie
-sleaford slidell sligo slough smethwick smithfield smithtown smyrna snodland soacha sobral sobreda socorro
-sofia sogamoso soham solapur soledad soledad_de_graciano_sanchez solihull solon somerset somerville
-sorel_tracy soria sorocaba sousa south_bel_air south_bend south_benfleet south_boston south_bradenton
-south_chicago south_croydon south_el_monte south_elgin south_elmsall south_euclid south_gate south_hayling
-south_hill south_holland south_jordan south_jordan_heights south_kingstown south_lake_tahoe south_laurel
-south_lawndale south_miami_heights south_milwaukee south_morang south_ockendon south_old_bridge south_pasadena
-south_peabody south_plainfield south_portland south_portland_gardens south_riding south_saint_paul
-south_salt_lake south_san_francisco south_san_jose_hills south_shields south_shore south_suffolk
-south_tangerang south_valley south_vineland south_whittier south_windsor south_yarra southall southampton
-southaven southbank southend_on_sea southfield southgate southglenn southlake southport southsea
+segundo_ensanche selby selho selma selsey semarang semelhe senador_canedo sendai senhor senhor_do_bonfim
+senhora senhora_da_hora seongnam_si seoul sept_iles sequeira seropedica serra serra_talhada serrinha
+sertaozinho sesimbra sestao sete_lagoas setubal sevenoaks severn severna_park sevilla shaker_heights shakopee
+shanghai shangyu shankill shannon shantou shaoguan sharjah shawinigan shawnee sheboygan sheepshead_bay
+sheerness sheffield shefford shelby shelbyville shelton shenyang shenzhen shepparton shepperton shepshed
+shepton_mallet sherborne sherbrooke sherman sherman_oaks sherwood sherwood_park shijiazhuang shildon shipley
+shiraz shirebrook shirley shivaji_nagar shiyan shizuoka shoreham_by_sea shoreline shoreview short_pump
+shortlands shreveport shrewsbury shuangyashan sicklerville sidcup sidmouth sidney sierra_vista silao silla
+silver_firs silver_lake silver_spring silves simi_valley simoes_filho simpsonville sincelejo sines sinfin
+singapore sinop sintra sioux_city sioux_falls sitges sittingbourne situbondo skegness skelmersdale skerries
+skipton skokie sleaford slidell sligo slough smethwick smithfield smithtown smyrna snodland soacha sobral
+sobreda socorro sofia sogamoso soham solapur soledad soledad_de_graciano_sanchez solihull solon somerset
+somerville sorel_tracy soria sorocaba sousa south_bel_air south_bend south_benfleet south_boston
+south_bradenton south_chicago south_croydon south_el_monte south_elgin south_elmsall south_euclid south_gate
+south_hayling south_hill south_holland south_jordan south_jordan_heights south_kingstown south_lake_tahoe
+south_laurel south_lawndale south_miami_heights south_milwaukee south_morang south_ockendon south_old_bridge
+south_pasadena south_peabody south_plainfield south_portland south_portland_gardens south_riding
+south_saint_paul south_salt_lake south_san_francisco south_san_jose_hills south_shields south_shore
+south_suffolk south_tangerang south_valley south_vineland south_whittier south_windsor south_yarra southall
+southampton southaven southbank southend_on_sea southfield southgate southglenn southlake southport southsea
 sowerby_bridge soweto spalding spanaway spanish_fork sparks spartanburg spennymoor spokane spokane_valley
 spring spring_hill spring_valley springdale springfield springfield_gardens springs springvale springville
 spruce_grove srinagar st_albans st_albert st_austell st_catharines st_charles st_helens st_ives st_john_s
@@ -519,80 +524,82 @@ sullana sulphur sultanah sumare summerlin_south summerville summit sumter sun_ci
 sunbury sunbury_on_thames sunderland sunny_isles_beach sunnyside sunnyvale sunrise sunrise_manor sunset_park
 superior surabaya surat surbiton surfers_paradise surprise surrey sutton sutton_coldfield sutton_in_ashfield
 suwon suzano suzhou swadlincote swanage swanley swanscombe swansea sweetwater swindon swinton swords sydney
-sydney_central_business_district syracuse syston taboao_da_serra tabriz tabua tacna tacoma tacoronte
-tacuarembo tadley taguig tai_an taichung tainan taipei taiyuan taizhou takeo talagante talara
+sydney_central_business_district syracuse syston taboao taboao_da_serra tabriz tabua tacna tacoma tacoronte
+tacuarembo tadley taguig tai_an taichung tainan taipei taiyuan taizhou takeo talagante talara talavera
 talavera_de_la_reina talca talcahuano tallaght tallahassee tamarac tamiami tampa tampico tamworth tandil
 tangerang tangier tangshan tapachula taquara taquaritinga taradale tarneit tarpon_springs tarragona tartagal
-tashkent tatuape tatui taubate taunton taupo tauranga tavernes_de_la_valldigna tavira tavistock taylor taylors
-taylorsville tbilisi teaneck tebessa tecate tecoman teddington tegucigalpa teguise tehran tehuacan teignmouth
-telde telemaco_borba telford tembisa temecula temixco tempe tempe_junction temple temple_city temple_terrace
-templeogue temuco tenerife teni tennessee teofilo_otoni tepatitlan_de_morelos tepexpan tepic terenure teresina
-teresopolis terrassa terre_haute terrebonne terrytown teruel tesistan tetuan_de_las_victorias tewkesbury
-tewksbury texarkana texas texas_city texcoco_de_mora thame thane thatcham the_acreage the_boldons the_bronx
-the_colony the_crossings the_hammocks the_villages the_woodlands thetford thetford_mines thirsk
-thiruvananthapuram thomastown thomasville thornaby_on_tees thornbury thorne thornlie thornton
-thornton_cleveleys thornton_heath thousand_oaks throgs_neck thunder_bay thurles tiangua tianjin tianshui tias
-tidworth tigard tijuana tijuca tilbury timaru timbauba timmins timon timoteo timperley tinley_park tipton
-tiptree tiruchirappalli tirunelveli titusville tiverton tlahuac tlalnepantla tlalpan tlaquepaque tlaxcala
-todmorden tokoroa tokyo tol_yatti toledo tolosa toluca tomar tomares tome tomelloso toms_river tonala
-tonbridge tongshan tonypandy tonyrefail tooele toowoomba topeka toronto torquay torrance torre_del_mar
-torre_pacheco torrejon_de_ardoz torrelavega torrelodones torremolinos torrent torreon torres_novas
-torres_vedras torrevieja torrington tortosa totana totton towcester town_n_country townsville towson tra_mhor
-tracy tralee tranent traralgon tredegar treharris trelew tremont trenton tres_cantos tres_coracoes tres_lagoas
-tres_rios triana trindade tring tripoli trofa trois_rivieres troon trotwood trowbridge troy truganina trujillo
-trumbull truro trussville tsawwassen tualatin tuam tubarao tuckahoe tucker tucson tucurui tudela tujunga
-tukwila tulancingo tulare tullamore tulsa tultepec tulua tumaco tumbes tunis tunja tupa tupelo turin turlock
-turmero tuscaloosa tustin tutamandahostel tuxpam_de_rodriguez_cano tuxtepec tuxtla twentynine_palms twin_falls
-tyldesley tyler tynemouth ubatuba ubeda uberaba uberlandia uckfield uitenhage ulan_bator ulsan ulverston
-ulyanovsk umuarama unai unhos uniao_da_vitoria union union_city uniondale unionport universal_city university
-university_city university_heights university_park university_place upland upminster upper_alton
-upper_arlington upper_coomera upper_hutt uptown urbana urbandale urmston uruapan uruguaiana urumqi usera
-ushuaia utah utica utrera uttoxeter vacaria vacaville vadodara val_d_or valbom valdemoro valdepenas valdivia
-valdosta vale_da_amoreira vale_of_leven valenca valencia valenza valinda valinhos valladolid valle_de_santiago
-vallecas valledupar vallejo vallenar valley_glen valley_station valley_stream valls valongo valparaiso valrico
-van_buren van_nest van_nuys vancouver vanderbijlpark varanasi varennes varginha varzea_grande varzea_paulista
-vaudreuil_dorion vaughan vegas velez_malaga venado_tuerto vendas_novas venice ventura venustiano_carranza
-veracruz vereeniging vermont vernon vernon_hills vero_beach_south verwood vespasiano vestavia_hills vialonga
-viamao viana viana_do_castelo vicalvaro vicar vicksburg vicosa victoria victoria_de_durango victoriaville
-victorville vienna viewpark vigo vijayawada vila_do_conde vila_franca_de_xira vila_nova_de_gaia vila_real
-vila_seca vila_velha viladecans vilafranca_del_penedes vilagarcia_de_arousa vilanova_i_la_geltru
-vilar_de_andorinho vilar_do_paraiso vilassar_de_mar vilhena villa_alemana villa_carlos_paz villa_de_vallecas
-villa_del_rosario villa_lugano villa_maria villa_mercedes villa_park villa_vicente_guerrero villahermosa
-villajoyosa villanueva_de_la_serena villarrobledo villaverde villavicencio villaviciosa_de_odon villena
-vina_del_mar vinaros vincentown vineland vineyard vinhedo virginia virginia_beach visakhapatnam visalia viseu
-visitacion_valley vista vitoria vitoria_da_conquista vitoria_de_santo_antao volgograd volta_redonda voorhees
-voronezh votorantim votuporanga vryheid waco wade_hampton wadsworth waipahu wake_forest wakefield waldorf
-walkden walker walla_walla wallasey wallingford wallsend walnut walnut_creek walnut_grove walsall waltham
-waltham_abbey waltham_cross walton_on_thames walton_on_the_naze wanganui wantage ware warminster warner_robins
-warren warrington warrnambool warsaw warsop warwick wasco washington washington_heights washwood_heath watauga
-waterbury waterford waterloo waterlooville watertown watford wath_upon_dearne watsonville watton waukegan
-waukesha wausau wauwatosa waverly waxahachie wayne waynesboro weatherford webster_groves wednesbury
-wednesfield wekiwa_springs welkom welland wellesley welling wellingborough wellington wells welwyn_garden_city
-wembley wenatchee wentzville wenzhou werribee weslaco wesley_chapel west_albany west_allis
-west_and_east_lealman west_babylon west_bend west_bloomfield_township west_bridgford west_bromwich west_carson
-west_chicago west_coon_rapids west_covina west_des_moines west_drayton west_elkridge west_end
-west_end_of_london west_englewood west_falls_church west_fargo west_gulfport west_hartford west_haven
-west_hills west_hollywood west_islip west_jordan west_kelowna west_lafayette west_lake_sammamish
-west_lake_stevens west_lawn west_linn west_little_river west_lynchburg west_melbourne west_memphis
-west_mifflin west_milford west_molesey west_new_york west_odessa west_orange west_palm_beach west_pensacola
-west_puente_valley west_raleigh west_ridge west_sacramento west_scarborough west_seneca west_springfield
-west_torrington west_town west_valley_city west_vancouver west_warwick west_whittier_los_nietos west_wickham
-westbury westchase westchester westergate westerville westfield westford westhill westhoughton westlake
-westland westminster westmont westmount weston weston_super_mare westonaria westport wetherby wethersfield
-weybridge weymouth whakatane whangarei wharton wheat_ridge wheaton wheeling whickham whitburn whitby
-whitchurch white_bear_lake white_plains white_rock whitefield whitehall_township whitehaven whitehorse
-whitestone whitley_bay whitman whitney whitstable whittier whittlesey wichita wichita_falls wickford wicklow
-widnes wigan wigston_magna wildomar wildwood wilkes_barre willenhall williamsburg williamsport willingboro
-williston willoughby willowbrook willowdale wilmette wilmington wilmslow wilson wilsonville wimborne_minster
-winchester windham windsor winnipeg winona winsford winston_salem winter_garden winter_gardens winter_haven
-winter_park winter_springs wisbech wishaw witbank witham witney wivenhoe woburn woking wokingham wollongong
-wolverhampton wombourn wombwell woodbridge woodburn woodbury woodford_green woodhaven woodland woodland_hills
-woodlawn woodridge woodrow woodside woodstock woonsocket wooster worcester worcester_park workington worksop
-worthing wrexham wright wroclaw wuhan wuxi wyandotte wylie wyndham_vale wyoming xalapa_de_enriquez xativa
-xenia xi_an xiamen xiangtan xianyang xico xingtai xining xinxiang xinyang xirivella xochimilco xuchang yakima
-yancheng yangon yantai yaounde yarm yarmouth yaroslavl yate yateley yatton yaxley yeadon yecla yekaterinburg
-yeovil yerba_buena yerevan yogyakarta yokohama yonkers yono yopal yorba_linda york yorkshire youghal
-youngstown ystalyfera yuba_city yucaipa yucca_valley yueyang yukon yuma yumbo yunfu zacatecas zagreb zamora
-zanesville zapopan zaporizhia zaragoza zarate zarautz zaria zarqa zhabei zhangjiakou zhanjiang zhengzhou
-zhenjiang zhongshan zhu_cheng_city zhumadian zhuzhou zibo zigong zion zionsville zipaquira
+tashkent tatuape tatui taubate taunton taupo tauranga tavernes tavernes_de_la_valldigna tavira tavistock
+taylor taylors taylorsville tbilisi teaneck tebessa tecate tecoman teddington tegucigalpa teguise tehran
+tehuacan teignmouth telde telemaco_borba telford tembisa temecula temixco tempe tempe_junction temple
+temple_city temple_terrace templeogue temuco tenerife teni tennessee teofilo_otoni tepatitlan
+tepatitlan_de_morelos tepexpan tepic terenure teresina teresopolis terrassa terre_haute terrebonne terrytown
+teruel tesistan tetuan_de_las_victorias tewkesbury tewksbury texarkana texas texas_city texcoco
+texcoco_de_mora thame thane thatcham the_acreage the_boldons the_bronx the_colony the_crossings the_hammocks
+the_villages the_woodlands thetford thetford_mines thirsk thiruvananthapuram thomastown thomasville
+thornaby_on_tees thornbury thorne thornlie thornton thornton_cleveleys thornton_heath thousand_oaks
+throgs_neck thunder_bay thurles tiangua tianjin tianshui tias tidworth tigard tijuana tijuca tilbury timaru
+timbauba timmins timon timoteo timperley tinley_park tipton tiptree tiruchirappalli tirunelveli titusville
+tiverton tlahuac tlalnepantla tlalpan tlaquepaque tlaxcala todmorden tokoroa tokyo tol_yatti toledo tolosa
+toluca tomar tomares tome tomelloso toms_river tonala tonbridge tongshan tonypandy tonyrefail tooele toowoomba
+topeka toronto torquay torrance torre_del_mar torre_pacheco torrejon_de_ardoz torrelavega torrelodones
+torremolinos torrent torreon torres_novas torres_vedras torrevieja torrington tortosa totana totton towcester
+town_n_country townsville towson tra_mhor tracy tralee tranent traralgon tredegar treharris trelew tremont
+trenton tres_cantos tres_coracoes tres_lagoas tres_rios triana trindade tring tripoli trofa trois_rivieres
+troon trotwood trowbridge troy truganina trujillo trumbull truro trussville tsawwassen tualatin tuam tubarao
+tuckahoe tucker tucson tucurui tudela tujunga tukwila tulancingo tulare tullamore tulsa tultepec tulua tumaco
+tumbes tunis tunja tupa tupelo turin turlock turmero tuscaloosa tustin tutamandahostel tuxpam
+tuxpam_de_rodriguez_cano tuxtepec tuxtla twentynine_palms twin_falls tyldesley tyler tynemouth ubatuba ubeda
+uberaba uberlandia uckfield uitenhage ulan_bator ulsan ulverston ulyanovsk umuarama unai unhos
+uniao_da_vitoria union union_city uniondale unionport universal_city university university_city
+university_heights university_park university_place upland upminster upper_alton upper_arlington upper_coomera
+upper_hutt uptown urbana urbandale urmston uruapan uruguaiana urumqi usera ushuaia utah utica utrera uttoxeter
+vacaria vacaville vadodara val_d_or valbom valdemoro valdepenas valdivia valdosta vale_da_amoreira
+vale_of_leven valenca valencia valenza valinda valinhos valladolid valle_de_santiago vallecas valledupar
+vallejo vallenar valley_glen valley_station valley_stream valls valongo valparaiso valrico van_buren van_nest
+van_nuys vancouver vanderbijlpark varanasi varennes varginha varzea_grande varzea_paulista vaudreuil_dorion
+vaughan vegas velez_malaga venado_tuerto vendas_novas venice ventura venustiano_carranza veracruz vereeniging
+vermont vernon vernon_hills vero_beach_south verwood vespasiano vestavia_hills vialonga viamao viana
+viana_do_castelo vicalvaro vicar vicksburg vicosa victoria victoria_de_durango victoriaville victorville
+vienna viewpark vigo vijayawada vila_do_conde vila_franca_de_xira vila_nova_de_gaia vila_real vila_seca
+vila_velha viladecans vilafranca vilafranca_del_penedes vilagarcia vilagarcia_de_arousa vilanova_i_la_geltru
+vilar_de_andorinho vilar_do_paraiso vilassar vilassar_de_mar vilhena villa_alemana villa_carlos_paz
+villa_de_vallecas villa_del_rosario villa_lugano villa_maria villa_mercedes villa_park villa_vicente_guerrero
+villahermosa villajoyosa villanueva villanueva_de_la_serena villarrobledo villaverde villavicencio
+villaviciosa villaviciosa_de_odon villena vina_del_mar vinaros vincentown vineland vineyard vinhedo virginia
+virginia_beach visakhapatnam visalia viseu visitacion_valley vista vitoria vitoria_da_conquista
+vitoria_de_santo_antao volgograd volta_redonda voorhees voronezh votorantim votuporanga vryheid waco
+wade_hampton wadsworth waipahu wake_forest wakefield waldorf walkden walker walla_walla wallasey wallingford
+wallsend walnut walnut_creek walnut_grove walsall waltham waltham_abbey waltham_cross walton_on_thames
+walton_on_the_naze wanganui wantage ware warminster warner_robins warren warrington warrnambool warsaw warsop
+warwick wasco washington washington_heights washwood_heath watauga waterbury waterford waterloo waterlooville
+watertown watford wath_upon_dearne watsonville watton waukegan waukesha wausau wauwatosa waverly waxahachie
+wayne waynesboro weatherford webster_groves wednesbury wednesfield wekiwa_springs welkom welland wellesley
+welling wellingborough wellington wells welwyn_garden_city wembley wenatchee wentzville wenzhou werribee
+weslaco wesley_chapel west_albany west_allis west_and_east_lealman west_babylon west_bend
+west_bloomfield_township west_bridgford west_bromwich west_carson west_chicago west_coon_rapids west_covina
+west_des_moines west_drayton west_elkridge west_end west_end_of_london west_englewood west_falls_church
+west_fargo west_gulfport west_hartford west_haven west_hills west_hollywood west_islip west_jordan
+west_kelowna west_lafayette west_lake_sammamish west_lake_stevens west_lawn west_linn west_little_river
+west_lynchburg west_melbourne west_memphis west_mifflin west_milford west_molesey west_new_york west_odessa
+west_orange west_palm_beach west_pensacola west_puente_valley west_raleigh west_ridge west_sacramento
+west_scarborough west_seneca west_springfield west_torrington west_town west_valley_city west_vancouver
+west_warwick west_whittier_los_nietos west_wickham westbury westchase westchester westergate westerville
+westfield westford westhill westhoughton westlake westland westminster westmont westmount weston
+weston_super_mare westonaria westport wetherby wethersfield weybridge weymouth whakatane whangarei wharton
+wheat_ridge wheaton wheeling whickham whitburn whitby whitchurch white_bear_lake white_plains white_rock
+whitefield whitehall_township whitehaven whitehorse whitestone whitley_bay whitman whitney whitstable whittier
+whittlesey wichita wichita_falls wickford wicklow widnes wigan wigston_magna wildomar wildwood wilkes_barre
+willenhall williamsburg williamsport willingboro williston willoughby willowbrook willowdale wilmette
+wilmington wilmslow wilson wilsonville wimborne_minster winchester windham windsor winnipeg winona winsford
+winston_salem winter_garden winter_gardens winter_haven winter_park winter_springs wisbech wishaw witbank
+witham witney wivenhoe woburn woking wokingham wollongong wolverhampton wombourn wombwell woodbridge woodburn
+woodbury woodford_green woodhaven woodland woodland_hills woodlawn woodridge woodrow woodside woodstock
+woonsocket wooster worcester worcester_park workington worksop worthing wrexham wright wroclaw wuhan wuxi
+wyandotte wylie wyndham_vale wyoming xalapa xalapa_de_enriquez xativa xenia xi_an xiamen xiangtan xianyang
+xico xingtai xining xinxiang xinyang xirivella xochimilco xuchang yakima yancheng yangon yantai yaounde yarm
+yarmouth yaroslavl yate yateley yatton yaxley yeadon yecla yekaterinburg yeovil yerba_buena yerevan yogyakarta
+yokohama yonkers yono yopal yorba_linda york yorkshire youghal youngstown ystalyfera yuba_city yucaipa
+yucca_valley yueyang yukon yuma yumbo yunfu zacatecas zagreb zamora zanesville zapopan zaporizhia zaragoza
+zarate zarautz zaria zarqa zhabei zhangjiakou zhanjiang zhengzhou zhenjiang zhongshan zhu_cheng_city zhumadian
+zhuzhou zibo zigong zion zionsville zipaquira
 `);
