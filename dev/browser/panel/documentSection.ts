@@ -1,8 +1,8 @@
 import type { Fakes } from '../../createFakes';
 import { pdfWebViewFaults } from '../pdfWebViewFaults';
-import type { PanelSection } from './PanelSection';
+import { createSelect, type PanelSection } from './PanelSection';
 
-export function createDocumentSection({ filePicker }: Fakes): PanelSection {
+export function createDocumentSection({ filePicker, print }: Fakes): PanelSection {
   return {
     title: 'Documents',
     controls: [
@@ -17,6 +17,16 @@ export function createDocumentSection({ filePicker }: Fakes): PanelSection {
         label: 'File picker fails',
         onChange: (doesFail) => (filePicker.doesPickingFail = doesFail),
       },
+      {
+        kind: 'checkbox',
+        label: 'Reports fail to render',
+        onChange: (doesFail) => (print.doesRenderingFail = doesFail),
+      },
+      createSelect(
+        'Print dialog',
+        { Prints: 'started', 'Is cancelled': 'cancelled', Fails: 'failed' } as const,
+        (result) => (print.printDialogResult = result),
+      ),
     ],
   };
 }

@@ -8,7 +8,7 @@ import { useDialogs } from '../../ui/overlay/useDialogs';
 import { useDatabase } from '../storage/StorageContext';
 import { useWrite } from '../storage/useWrite';
 import { useChooseDocumentPatient } from './useChooseDocumentPatient';
-import { useSharePdf } from './useSharePdf';
+import { useDeliverPdf } from './useDeliverPdf';
 
 interface DocumentActions {
   changePatient(): Promise<void>;
@@ -27,7 +27,7 @@ export function useDocumentActions({
   const dialogs = useDialogs();
   const showToast = useToast();
   const chooseDocumentPatient = useChooseDocumentPatient();
-  const sharePdf = useSharePdf();
+  const deliverPdf = useDeliverPdf();
 
   async function changePatient(): Promise<void> {
     const choice = await chooseDocumentPatient(patientId);
@@ -70,6 +70,6 @@ export function useDocumentActions({
   return {
     changePatient,
     openMenu,
-    shareDocument: () => sharePdf(fileName, () => getDocumentBytes(database, documentId)),
+    shareDocument: () => deliverPdf('share', fileName, () => getDocumentBytes(database, documentId)),
   };
 }
