@@ -7,6 +7,7 @@ import { listPlanExcerpts } from '../../database/previousPlan';
 import type { PlanExcerpt } from '../../domain/previousPlan';
 import { useServices } from '../../services/ServicesContext';
 import { useAppStatusChange } from '../../services/useAppStatusChange';
+import { Button } from '../../ui/Button';
 import { Divider } from '../../ui/Card';
 import { useFormatter } from '../../ui/FormatterProvider';
 import { Icon } from '../../ui/Icon';
@@ -72,9 +73,20 @@ function PlanDisclosure({ excerpts }: { excerpts: PlanExcerpt[] }): ReactNode {
 
 /** What the patient's last session left for this one, hidden until tapped. Renders nothing if there is none. */
 export function PreviousPlan({ patientId, before, hasDivider }: PreviousPlanProps): ReactNode {
-  const { data: excerpts = [] } = useDatabaseQuery(['planExcerpts', patientId, before], (database) =>
+  const query = useDatabaseQuery(['planExcerpts', patientId, before], (database) =>
     listPlanExcerpts(database, patientId, before),
   );
+  const excerpts = query.data ?? [];
+  if (excerpts.length === 0 && query.isError) {
+    return (
+      <Button
+        label="Couldn’t load the last plan. Try again"
+        variant="plain"
+        isCompact
+        onPress={() => query.refetch()}
+      />
+    );
+  }
   if (excerpts.length === 0) return null;
   return (
     <View>
