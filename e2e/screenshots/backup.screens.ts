@@ -53,12 +53,14 @@ test('the reminder', async ({ preview, page }) => {
   await preview.pressButton('Back');
   await preview.getControl('radio', 'Light').click();
   await preview.getControl('radio', 'System').click();
+  await openBackupScreen(preview);
+  await preview.getText('Changes to back up').waitFor();
+  await captureState(preview, 'backup-outdated');
+
   await page.clock.setSystemTime(Date.now() + 15 * DAY_MS);
   await preview.pressPanelButton('61 s in the background');
   await preview.getText(/^No backup since/).waitFor();
   await captureState(preview, 'backup-reminder');
-  await openBackupScreen(preview);
-  await captureState(preview, 'backup-outdated');
 });
 
 test('restoring', async ({ preview }) => {
