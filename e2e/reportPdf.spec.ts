@@ -168,6 +168,18 @@ test('the signature shares its page with content, wherever the content ends', as
   }
 });
 
+test('the signature of a statement shares its page with a session', async ({ browser }) => {
+  for (let sessionCount = 14; sessionCount <= 22; sessionCount += 2) {
+    const pages = await printReport(
+      browser,
+      buildStatement({ attendedSessions: buildRecordedSessions(sessionCount) }),
+    );
+    expect(listBodyLines(pages.slice(-1)).join('\n'), `sessionCount ${sessionCount}`).toMatch(
+      /50 min\nMarch 15, 2027/,
+    );
+  }
+});
+
 test('a long run of sessions without text starts on the first page', async ({ browser }) => {
   const sessions = Array.from({ length: 40 }, (_, index) => buildReportSession(index));
   const pages = await printReport(browser, buildSessionRecord({ sessions, includesRecords: false }));
