@@ -1,5 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { fillField, openTimelineEntry, pickDate, pressButton, pressControl } from '../../../test/actions';
+import {
+  fillField,
+  openPatient,
+  openTimelineEntry,
+  pickDate,
+  pressButton,
+  pressControl,
+} from '../../../test/actions';
 import { addRecord, parseLocalTime } from '../../../test/builders';
 import { renderApp, restartApp } from '../../../test/renderApp';
 import {
@@ -194,13 +201,16 @@ it('leaves no file and no log after a preview alone', async () => {
   expect(await listExportLogs(database, seeded.patientId)).toEqual([]);
 });
 
-it('deletes a shared file at the next launch, and not before', async () => {
+it('keeps a shared file until the next launch, and then only the encrypted copy', async () => {
   const { services } = await renderExport();
   await deliverPdf(services);
   expect(services.files.bytesByUri.size).toBe(1);
 
   await restartApp(services);
+  await openPatient();
+  await pressControl('radio', 'Details');
 
+  expect(await screen.findByRole('button', { name: /^Progress report/ })).toBeOnTheScreen();
   expect(services.files.bytesByUri.size).toBe(0);
 });
 
