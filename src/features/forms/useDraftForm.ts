@@ -92,6 +92,8 @@ export function useDraftForm<Values extends FieldValues, Fields>(
   });
 
   async function commitValues(values: Values, operation: WriteOperation): Promise<boolean> {
+    // A draft write that came due during the transaction would restore the draft that it deletes.
+    await writer.flushDraft();
     const isSaved = await executeWrite((_database, now) =>
       runInTransaction(database, async (transaction) => {
         await operation(transaction, now);

@@ -63,8 +63,6 @@ export function useSessionForm(source: SessionFormSource, initialStartsAt?: numb
   async function saveForm(): Promise<boolean> {
     const submission = await confirmForm('save');
     if (!submission) return false;
-    // A draft write that came due during the save would restore the draft that the save deletes.
-    await writer.flushDraft();
     return submission.commit((transaction, savedAt) =>
       saveSubmission(transaction, { id: sessionId, patientId: patient.id }, submission.fields, savedAt),
     );
