@@ -63,6 +63,16 @@ describe('a result', () => {
     expect(screen.queryByText(/is not in your notes/)).toBeNull();
   });
 
+  it('checks edited text again on blur', async () => {
+    await renderResult('Had 3 panic episodes.');
+    await pressButton('Edit Subjective');
+    await fillField('Subjective', 'Had 4 panic episodes.');
+
+    fireEvent(screen.getByLabelText('Subjective'), 'blur');
+
+    expect(screen.getByText('“4” is not in your notes')).toBeOnTheScreen();
+  });
+
   it('asks before it is accepted with a flag', async () => {
     const { database } = await renderResult('Had 3 panic episodes.');
 

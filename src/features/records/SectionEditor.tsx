@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { SECTION_DESCRIPTIONS } from '../../domain/clinicalRecord';
@@ -35,15 +35,19 @@ function SectionEditor({
   label,
   generation,
 }: SectionProps & { generation: Generation | null }): ReactNode {
-  const [isFocused, setIsFocused] = useState(false);
-  // Deferred, so that checking the text against long notes does not delay a keystroke.
-  const text = useDeferredValue(useWatch({ control: form.control, name: `sections.${label}` }));
-  const flags = useMemo(() => findFlags(text, generation), [text, generation]);
+  const text = useWatch({ control: form.control, name: `sections.${label}` });
+  const [textAtFocus, setTextAtFocus] = useState<string | null>(null);
+  const isFocused = textAtFocus !== null;
+  // Checking reads the whole notes, which is too slow for each keystroke. Typing only removes flags; a blur checks again.
+  const checkedText = textAtFocus ?? text;
+  const flags = useMemo(() => findFlags(checkedText, generation), [checkedText, generation]).filter((flag) =>
+    text.includes(flag.text),
+  );
   // An input cannot show highlights, so flagged text is read-only until it is pressed.
   const isHighlighted = flags.length > 0 && !isFocused;
 
   function beginEditing(): void {
-    setIsFocused(true);
+    setTextAtFocus(text);
     if (!isHighlighted) form.setFocus(`sections.${label}`);
   }
 
@@ -62,8 +66,8 @@ function SectionEditor({
           label={label}
           placeholder={generation ? 'Empty. Add your own text, or leave it.' : SECTION_DESCRIPTIONS[label]}
           autoFocus={isFocused}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          onFocus={() => setTextAtFocus(text)}
+          onBlur={() => setTextAtFocus(null)}
         />
       )}
       {describeFlags(flags).map((message) => (

@@ -25,7 +25,6 @@ export interface SheetForm extends DraftForm<SheetValues, SheetValues> {
   /** The state of the checkbox. Any change to the text clears it. */
   isReviewed: boolean;
   setIsReviewed(isReviewed: boolean): void;
-  /** Call it only while the text input is unmounted, because that input is uncontrolled. */
   updateMasking(changes: Partial<MaskingResult>): void;
   /** Stores the edits as a draft again, after storing a result deleted that draft. */
   reinstateDraft(): Promise<void>;
