@@ -19,10 +19,10 @@ export async function configureAi(preview: Preview) {
   await preview.openTab('Patients');
 }
 
-/** From the Patients tab. */
-export async function writeNewSession(preview: Preview, notes: string) {
+/** From the Patients tab. Uses a saved session, because a new one overlaps the sample's at some hours. */
+export async function writeSessionNotes(preview: Preview, notes: string) {
   await preview.openPatient('Helena Duarte');
-  await preview.pressButton('New session');
+  await preview.pressButton(/Session 14/);
   await preview.fillField('Notes', notes);
 }
 

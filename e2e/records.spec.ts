@@ -1,14 +1,14 @@
 import { expect } from '@playwright/test';
 import { test } from './fixtures';
-import { configureAi, sendText, writeNewSession } from './recordActions';
+import { configureAi, sendText, writeSessionNotes } from './recordActions';
 
 const NOTES = 'Helena argued with her sister Marta. She was calm today.';
 
-test('turns the notes of a new session into a record with the names restored', async ({ preview }) => {
+test('turns notes into a record with the names restored', async ({ preview }) => {
   await preview.openApp();
   await configureAi(preview);
   await preview.selectPanelOption('AI reply', 'Echo of the notes');
-  await writeNewSession(preview, NOTES);
+  await writeSessionNotes(preview, NOTES);
 
   await preview.pressButton('Structure with AI');
   await expect(
@@ -25,7 +25,7 @@ test('clears a flag when the flagged text is corrected', async ({ preview }) => 
   await preview.openApp();
   await configureAi(preview);
   await preview.selectPanelOption('AI reply', 'Invented content');
-  await writeNewSession(preview, NOTES);
+  await writeSessionNotes(preview, NOTES);
   await preview.pressButton('Structure with AI');
   await sendText(preview);
   await expect(preview.getText('“3” is not in your notes')).toBeVisible();

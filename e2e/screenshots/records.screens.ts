@@ -1,5 +1,5 @@
 import { test } from '../fixtures';
-import { configureAi, fillAiSettings, openAiSettings, sendText, writeNewSession } from '../recordActions';
+import { configureAi, fillAiSettings, openAiSettings, sendText, writeSessionNotes } from '../recordActions';
 import { captureState } from './captureState';
 
 const NOTES =
@@ -27,7 +27,7 @@ test('AI settings', async ({ preview }) => {
 
 test('AI sheet without a key or notes', async ({ preview }) => {
   await preview.openApp();
-  await writeNewSession(preview, '');
+  await writeSessionNotes(preview, '');
   await preview.pressButton('Structure with AI');
   await captureState(preview, 'ai-sheet-empty');
 });
@@ -35,7 +35,7 @@ test('AI sheet without a key or notes', async ({ preview }) => {
 test('AI sheet', async ({ preview }) => {
   await preview.openApp();
   await configureAi(preview);
-  await writeNewSession(preview, NOTES);
+  await writeSessionNotes(preview, NOTES);
   await preview.pressButton('Structure with AI');
   await captureState(preview, 'ai-sheet-review');
   await preview.pressButton('Undo [person 1]');
@@ -55,9 +55,10 @@ test('AI result', async ({ preview }) => {
   await preview.openApp();
   await configureAi(preview);
   await preview.selectPanelOption('AI reply', 'Invented content');
-  await writeNewSession(preview, NOTES);
+  await writeSessionNotes(preview, NOTES);
   await preview.pressButton('Structure with AI');
   await sendText(preview);
+  await preview.getControl('button', 'Accept').waitFor();
   await captureState(preview, 'record-result');
   await preview.pressButton('My notes');
   await captureState(preview, 'record-notes');

@@ -9,6 +9,7 @@ import { Row } from '../../ui/Layout';
 import { useOverlay } from '../../ui/overlay/OverlayProvider';
 import { Sheet } from '../../ui/overlay/Sheet';
 import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme/ThemeContext';
 import { SPACING } from '../../ui/theme/tokens';
 import { MaskedText } from './MaskedText';
 
@@ -22,6 +23,7 @@ interface RecordBylineProps {
 /** Says where a record came from, and opens its source notes. */
 export function RecordByline({ message, notesText, sourceText }: RecordBylineProps): ReactNode {
   const presentOverlay = useOverlay();
+  const { isLargeText } = useTheme();
   const hasNotes = notesText.trim() !== '';
 
   async function showNotes(): Promise<void> {
@@ -45,9 +47,13 @@ export function RecordByline({ message, notesText, sourceText }: RecordBylinePro
   }
 
   return (
-    <Row style={styles.row}>
+    <Row isWrapping={isLargeText} style={styles.row}>
       <Icon glyph={sourceText === '' ? PenLine : Sparkles} size={16} />
-      <Text variant="secondary" color="textSecondary" style={styles.message}>
+      <Text
+        variant="secondary"
+        color="textSecondary"
+        style={[styles.message, isLargeText && styles.wideMessage]}
+      >
         {message}
       </Text>
       <Button label="My notes" variant="plain" isCompact onPress={showNotes} />
@@ -57,5 +63,6 @@ export function RecordByline({ message, notesText, sourceText }: RecordBylinePro
 
 const styles = StyleSheet.create({
   row: { marginHorizontal: SPACING.xs, marginVertical: -SPACING.xs },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
+  wideMessage: { minWidth: '80%' },
 });

@@ -49,23 +49,23 @@ export function OutgoingTextCard({
   const { length } = cleanText(text);
   return (
     <Card>
-      <Row>
-        <Column isFlexible>
-          <Text variant="secondary" weight="semibold" color="textSecondary">
+      <Column>
+        <Row>
+          <Text variant="secondary" weight="semibold" color="textSecondary" style={styles.title}>
             Only this text leaves your phone
           </Text>
-          {host !== null && (
-            <Text variant="caption" color="textSecondary" maxScale={1.4}>
-              To {host}
-            </Text>
-          )}
-        </Column>
-        <CardAction
-          label={isEditing ? 'Finish editing' : 'Edit text'}
-          icon={isEditing ? Check : PenLine}
-          onPress={() => onEditingChange(!isEditing)}
-        />
-      </Row>
+          <CardAction
+            label={isEditing ? 'Finish editing' : 'Edit text'}
+            icon={isEditing ? Check : PenLine}
+            onPress={() => onEditingChange(!isEditing)}
+          />
+        </Row>
+        {host !== null && (
+          <Text variant="caption" color="textSecondary" maxScale={1.3}>
+            To {host}
+          </Text>
+        )}
+      </Column>
       {isEditing ? (
         <OutgoingTextInput form={form} />
       ) : (
@@ -89,6 +89,7 @@ export function OutgoingTextCard({
 }
 
 const styles = StyleSheet.create({
+  title: { flex: 1 },
   text: { minHeight: 120 },
   count: { marginLeft: 'auto' },
 });

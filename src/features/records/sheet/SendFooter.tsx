@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { cleanText, MAX_TEXT_LENGTH, MIN_TEXT_LENGTH } from '../../../domain/structuring/outgoingText';
 import { formatCount } from '../../../domain/text';
 import { Button } from '../../../ui/Button';
+import { Divider } from '../../../ui/Card';
 import { Checkbox } from '../../../ui/Checkbox';
 import { Row } from '../../../ui/Layout';
 import { Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/theme/tokens';
 import type { AiSetup } from '../../ai/useAiSetup';
 import { useIsOnline } from '../../ai/useIsOnline';
 import type { SheetForm } from './sheetForm';
@@ -35,6 +37,9 @@ export function SendFooter({ sheetForm, setup, onSend, onOpenSettings }: SendFoo
   const disabledReason = findDisabledReason();
   return (
     <>
+      <View style={styles.divider}>
+        <Divider inset={0} />
+      </View>
       <Checkbox
         label="I removed identifiers"
         isChecked={sheetForm.isReviewed}
@@ -54,5 +59,7 @@ export function SendFooter({ sheetForm, setup, onSend, onOpenSettings }: SendFoo
 }
 
 const styles = StyleSheet.create({
+  // Separates the checkbox from the list that scrolls behind it.
+  divider: { marginHorizontal: -SPACING.lg, marginTop: -SPACING.sm },
   button: { flex: 1 },
 });
