@@ -26,3 +26,8 @@ jest.mock('@exodus/bytes/encoding-lite.js', () => {
 });
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// The app runs on real timers and a real database, so it updates outside act(), and tests wait with findBy.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
