@@ -24,6 +24,7 @@ describe('the patient name', () => {
   it.each([
     ['Will Long', 'Will says he will try. Long pause.', '[patient] says he will try. Long pause.'],
     ['Hope Price', 'hope said she lost hope at the price', '[patient] said she lost hope at the price'],
+    ['An Do', 'An Do will do an exercise.', '[patient] will do an exercise.'],
     ['May Chen', 'May moved house in May.', '[patient] moved house in May.'],
     ['Clara Dias', 'a clara teve uma ideia clara há 3 dias', 'a [patient] teve uma ideia clara há 3 dias'],
     [
@@ -101,6 +102,7 @@ describe('other identifiers', () => {
     'owes $1,250,000 and it is a 20 minute drive',
     'fissura oito de dez e medo de sair na rua com a mãe',
     'Inventario de Beck 24, síndrome de Tourette.',
+    'Reason for Referral:\nDifficulty With Concentration, back @ work, calm @home.',
     '',
   ])('keeps "%s"', (text) => {
     expect(getMaskedText(text)).toBe(text);

@@ -11,7 +11,7 @@ const POSTCODE = /^(?!19\d\d$|20\d\d$)\d{4,6}$/;
 const DETAIL_SEPARATOR = /^[.º°ª]{0,2},? ?[#/–-]? ?$/;
 
 export function isNumeric(note: Note, token: Token): boolean {
-  return token.type === 'digits' || isNumberWord(token.folded, note.language);
+  return token.type === 'digits' || token.folded === 'oh' || isNumberWord(token.folded, note.language);
 }
 
 /** Matches the "B" of "12B" and the "th" of "5th". */

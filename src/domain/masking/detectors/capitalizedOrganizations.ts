@@ -35,9 +35,12 @@ interface CapitalizedRun {
 
 const MAX_NAME_WORD_COUNT = 6;
 const MAX_CONNECTOR_COUNT = 2;
-const NAME_PREPOSITIONS = new WordList('at from for to in with left quit joined na no em en de da do pela');
+const NAME_PREPOSITIONS = new WordList(`
+  at from for to in with left quit joined na no em en de da do pela of`);
 
 function isCapitalizedWord(note: Note, token: Token): boolean {
+  // "São" also means "are".
+  if (hasNameCasing(token) && SAINTS.has(token.folded)) return true;
   return (token.isCapitalized || token.isUpperCase) && note.isContentWord(token) && !MONTHS.has(token.folded);
 }
 
@@ -85,12 +88,24 @@ function hasOrganizationCue(note: Note, { first, last }: CapitalizedRun): boolea
     return getPreviousWord(first) === 'at' && first !== last && !isPossessiveSuffix(last);
   if (getPreviousWord(first) === 'at')
     return first.isCapitalized || first !== last || note.isUncommonWord(first);
+  // An unknown acronym after "no" or "na" is a school or an employer, unless a score follows it.
+  const isAcronym = first.isUpperCase && note.isUncommonWord(first) && first.next.type !== 'digits';
+  if (isAcronym && note.language === 'pt' && /^n[ao]$/.test(getPreviousWord(first))) return true;
   return hasNameCasing(first) && !isPossessiveSuffix(last) && ORGANIZATION_SUFFIXES.has(getNextWord(last));
 }
 
+/** Matches "Reason for Referral:" and "Difficulty With Sleep". */
+function isInHeading({ first, last }: CapitalizedRun): boolean {
+  const preposition = first.previous;
+  const endsLine = last.next.type === 'boundary' || /[:\n]/.test(last.next.separator);
+  return hasNameCasing(preposition) || (preposition.previous.isCapitalized && endsLine);
+}
+
 /** Matches "from Bluebird Care": ordinary words that are capitalized although they name nothing clinical. */
-function isProperNounAfterPreposition(note: Note, { first, words }: CapitalizedRun): boolean {
-  if (!first.isCapitalized || !NAME_PREPOSITIONS.has(getPreviousWord(first))) return false;
+function isProperNounAfterPreposition(note: Note, run: CapitalizedRun): boolean {
+  const { first, words } = run;
+  if (!first.isCapitalized || !NAME_PREPOSITIONS.has(getPreviousWord(first)) || isInHeading(run))
+    return false;
   // As in "Escala de Desesperança" and "esquema de Abandono".
   const continuesTerm =
     hasNameCasing(first.previous.previous) || THERAPY_WORDS.has(getPreviousWord(first.previous));

@@ -11,13 +11,14 @@ import {
 import { WordList } from '../text/WordList';
 import { createSpan, extendRun, findPatternSpans, scanTokens } from './spans';
 
+// A spaced or bracketed "at" needs a full domain, since "back @ work" is shorthand.
 const EMAIL_PATTERN =
-  /(?<![\w.%+'-])[\w.%+'-]{1,64}(?:@| @ | ?[[(]at[\])] ?)[a-z0-9](?:[\w.-]{0,80}[a-z0-9])?(?<!@ ?\d[\w.-]{0,5})/g;
+  /(?<![\w.%+'-])[\w.%+'-]{1,64}(?:@(?!\d{1,4}(?:[ap]m)?\b)|(?: @ | ?[[(]at[\])] ?)(?=[\w-]{1,40}\.[a-z]{2}))[a-z0-9](?:[\w.-]{0,80}[a-z0-9])?/g;
 const URL_PATTERN = /\b(?:https?:\/\/|www\.)[^\s<>"]{0,500}[^\s<>".,;:!?)\]]/g;
 const DOMAIN_PATTERN =
   /(?<![\w.-])(?:[a-z0-9-]{2,40}\.){1,4}(?:(?:com|org|net|edu|gov|io|example|co\.uk|nhs\.uk|ac\.uk)(?:\.[a-z]{2})?\b|[a-z]{2,4}(?=\/[\w@]{3}))(?:\/[^\s<>"]{0,200}[^\s<>".,;:!?)\]])?/g;
 const HANDLE_PATTERN =
-  /(?<![\w@.])(?:(?:@|u\/)[a-z_][\w.]{1,40}\w|[a-z][a-z\d.]{1,30}(?:_(?:[\w.]{0,30}\w)?|#\d{4}\b))/g;
+  /(?<![\w@.])(?:(?:@(?!(?:home|work|school|night)\b)|u\/)[a-z_][\w.]{1,40}\w|[a-z][a-z\d.]{1,30}(?:_(?:[\w.]{0,30}\w)?|#\d{4}\b))/g;
 
 const AT_WORDS = new WordList('at arroba');
 const DOT_WORDS = new WordList('dot ponto punto');

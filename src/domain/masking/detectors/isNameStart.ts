@@ -80,13 +80,11 @@ function isCapitalizedAmbiguousName(note: Note, token: Token): boolean {
   const isApposition = /^[,)]/.test(token.next.separator);
   if (isIntroduced(token)) return token.isAdjacent || isApposition || isListedPersonName(token);
   if (note.followsDeterminer(token)) return false;
+  if (token.separator === ' & ' && note.isUncommonWord(token.previous)) return isListedPersonName(token);
   if (MONTHS.has(token.folded) || note.getWordClass(token) === 'allowed')
     return isGivenName && actsAsPerson(note, token);
   if (note.getWordClass(token) === 'eponym') {
-    return (
-      isPersonObject(token) ||
-      (isGivenName && isPersonSubject(note, token) && !isPossessiveSuffix(token.next))
-    );
+    return isPersonObject(token) || (isGivenName && isPersonSubject(note, token));
   }
   const isInTitle = token.previous.isCapitalized || (token.next.isAdjacent && token.next.isCapitalized);
   const canBeName = isListedPersonName(token) || !(isInTitle || THERAPY_WORDS.has(token.folded));
@@ -95,6 +93,10 @@ function isCapitalizedAmbiguousName(note: Note, token: Token): boolean {
 
 function isAmbiguousName(note: Note, token: Token): boolean {
   if (isMonthUse(token) || (isClinicalUse(token) && !isIntroduced(token))) return false;
+  // "Addison's" is a disease, unless it is "Addison's mother".
+  if (note.getWordClass(token) === 'eponym' && isPossessiveSuffix(token.next) && !isIntroduced(token)) {
+    return isRelationWord(getNextWord(token.next));
+  }
   if (hasNameCasing(token)) return isCapitalizedAmbiguousName(note, token);
   if (!GIVEN_NAMES.has(token.folded) || !isUsedAsName(note, token, true)) return false;
   if (isIntroduced(token) || precedesRelation(token) || precedesSurname(note, token)) return true;

@@ -21,7 +21,7 @@ const SCENIC_WORDS = new WordList(`
   branco branca blanco blanca vermelho dourado dorado ouro oro serra sierra vale valle rio mar sol lua luna
   estrela estrella monte campo jardim jardin flor flores horizonte norte sul sur real bom boa buen bela
   bella vista esperanca esperanza uniao union santa santo sao san creek cross magnolia cypress aspen summit
-  grove haven crest mountain`);
+  grove haven crest mountain mount`);
 const TIME_WORDS = new WordList('in since until till last next this early late mid of by during em en desde');
 
 export function isRelationWord(word: string): boolean {

@@ -34,7 +34,9 @@ function touchesDigits(left: Token, right: Token): boolean {
 function isLetterGroup(note: Note, token: Token): boolean {
   if (token.type !== 'word' || ID_CUES.has(token.folded) || PHONE_CUES.has(token.folded)) return false;
   if (touchesDigits(token.previous, token) || touchesDigits(token, token.next)) return true;
-  if (token.text.length > MAX_LETTER_GROUP_LENGTH || CUE_FILLERS.has(token.folded)) return false;
+  const isSpelledLetter = note.language === 'en' && token.folded === 'e';
+  if (token.text.length > MAX_LETTER_GROUP_LENGTH || (CUE_FILLERS.has(token.folded) && !isSpelledLetter))
+    return false;
   if (note.isCased) return token.isUpperCase && token.text !== 'I' && note.getWordClass(token) !== 'allowed';
   return token.text.length === 1 ? !/^[aiwy]$/.test(token.folded) : note.getWordClass(token) === 'unknown';
 }

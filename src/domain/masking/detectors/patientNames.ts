@@ -136,7 +136,10 @@ function matchName(note: Note, token: Token, name: PatientName): IdentifierSpan 
   const last = extendRun(token, MAX_NAME_TOKEN_COUNT, (current) => findNextPart(note, current, name));
   const relativeStart =
     isGivenName || !name.parts.has(token.folded) ? null : findRelativeStart(note, first, name);
-  const isName = last !== token || first !== token || isUsedAsName(note, token, isGivenName);
+  // Two parts in a row are a name, except in "do an exercise" for a patient called An Do.
+  const isSequence =
+    first !== last && [first, last].some((word) => note.isContentWord(word) || word.text !== word.folded);
+  const isName = isSequence || isUsedAsName(note, token, isGivenName);
   if (relativeStart && (isName || !note.isCased)) {
     // In "told Ann Lee Maria", the given name after the surname is still the patient's.
     const relativeEnd = extendRun(token, MAX_NAME_TOKEN_COUNT, (current) => {

@@ -7,7 +7,13 @@ import { MONTHS, NAME_CONNECTORS } from '../wordLists/grammar';
 import { THERAPY_WORDS } from '../wordLists/therapyWords';
 import { TOWNS } from '../wordLists/towns';
 import { isClinicalUse } from './clinicalContext';
-import { followsRelativeOrRole, followsTitle, isNameMaterial, isPersonObject } from './nameContext';
+import {
+  followsRelativeOrRole,
+  followsTitle,
+  isNameMaterial,
+  isPersonObject,
+  isRelationWord,
+} from './nameContext';
 import { createSpan, extendRun, scanTokens } from './spans';
 
 const MAX_NAME_WORD_COUNT = 3;
@@ -74,7 +80,8 @@ function isUncasedTown(note: Note, first: Token): boolean {
 }
 
 function isUnlistedTown(note: Note, first: Token): boolean {
-  if (!note.isContentWord(first) || note.getWordClass(first) === 'allowed') return false;
+  if (!note.isContentWord(first) || note.getWordClass(first) === 'allowed' || isRelationWord(first.folded))
+    return false;
   if (MONTHS.has(first.folded) || THERAPY_WORDS.has(first.folded) || (first.isUpperCase && note.isCased))
     return false;
   return hasNameCasing(first) ? isCapitalizedTown(note, first) : isUncasedTown(note, first);

@@ -2,8 +2,8 @@ import { MEDICATION_NAMES } from '../wordLists/medicationNames';
 
 // Stems of international nonproprietary names, which cover drugs that the list lacks.
 const GENERIC_NAME_ENDING =
-  /.{2}(?:azepam|zolam|oxetin|faxin|triptilin|pramin|apin|peridon|peridol|prazol|azin|olol|pril|sartan|statin|barbital|codon|glutid|cilin|triptan|afil)$/;
-const NON_MEDICATION_KEY = /^(?:magazin|amazin|[a-z]+[^nztc]apin|capril)$/;
+  /.{2}(?:azepam|zolam|oxetin|faxin|triptilin|pramin|[ztn]apin|tiapin|peridon|peridol|prazol|azin|olol|pril|sartan|statin|barbital|codon|glutid|cilin|triptan|afil)$/;
+const NON_MEDICATION_KEY = /^(?:magazin|amazin)$/;
 
 let genericNamesByKey: Map<string, string> | null = null;
 

@@ -17,7 +17,7 @@ escitalopram/lexapro/cipralex/reconter/esertia esketamine/spravato estradiol esz
 fentanyl/fentanilo/fentanil fluoxetine/prozac/daforin/adofen fluphenazine flurazepam fluvoxamine/luvox/faverin
 gabapentin/neurontin/gabapentina guanfacine/intuniv haloperidol/haldol hydrocodone/vicodin
 hydroxyzine/atarax/vistaril/hidroxizina/hixizine ibuprofen/advil/nurofen/ibuprofeno imipramine/tofranil
-insulin/insulina ketamine/cetamina lamotrigine/lamictal/lamitor lemborexant/dayvigo levetiracetam/keppra
+ketamine/cetamina lamotrigine/lamictal/lamitor lemborexant/dayvigo levetiracetam/keppra
 levomepromazine/neozine/sinogan levomilnacipran/fetzima levothyroxine/synthroid/levotiroxina/eutirox/puran
 lisdexamfetamine/vyvanse/elvanse/venvanse/lisdexanfetamina lisinopril lithium/litio/priadel/carbolitium/plenur
 lorazepam/ativan/orfidal/lorax lormetazepam/noctamid losartan/losartana lumateperone/caplyta lurasidone/latuda
@@ -45,5 +45,5 @@ dipyrone/dipirona/metamizol/nolotil/novalgina cetirizine/zyrtec dextromethorphan
 xanomeline/cobenfy loflazepate/victan mexazolam/sedoxil cloxazolam/olcadil clotiazepam/distensan
 ketazolam/sedotime tianeptine/stablon mianserin biperiden/akineton/biperideno benztropine/cogentin phentermine
 sibutramine liraglutide/saxenda progesterone levodopa/sinemet/prolopa phenobarbital/gardenal
-phenytoin/dilantin/fenitoina valerian/valeriana
+phenytoin/dilantin/fenitoina valerian/valeriana insulin/insulina/novorapid/lantus/humalog
 `;
