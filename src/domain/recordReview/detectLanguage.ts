@@ -18,7 +18,7 @@ const MARKERS: Record<NoteLanguage, LanguageMarkers> = {
   },
   pt: {
     words: new WordList(`
-      não nao com uma um em na nas da das do ao aos ela ele dela dele foi muito mais mae pai sessao você voce
+      não nao com uma um em na nas da das ao aos ela ele dela dele foi muito mais mae pai sessao você voce
       também tambem já é e os pelo pela sem seu sua disse tem sono hoje melhor nega pra ainda depois quando
       até às`),
     spelling: /[ãõ]|ç[aou]|.lh[aeo]|.dade$|..[^y]ou$/,

@@ -21,7 +21,7 @@ it.each([
   ['Usa fluoxetina.', 'ela usa fluoxetine'],
   ['Denies suicidal ideation and self-harm.', 'denies SI, no cutting'],
   ['Nega ideação suicida.', 'não pensa em se matar'],
-  ['Reads a magazine in April.', 'reads'],
+  ['Reads a magazine at a concert in April.', 'reads'],
 ])('accepts "%s" for the notes "%s"', (sectionText, notesText) => {
   expect(listFlags(sectionText, notesText)).toEqual([]);
 });

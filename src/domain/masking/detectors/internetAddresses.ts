@@ -18,7 +18,7 @@ const URL_PATTERN = /\b(?:https?:\/\/|www\.)[^\s<>"]{0,500}[^\s<>".,;:!?)\]]/g;
 const DOMAIN_PATTERN =
   /(?<![\w.-])(?:[a-z0-9-]{2,40}\.){1,4}(?:(?:com|org|net|edu|gov|io|example|co\.uk|nhs\.uk|ac\.uk)(?:\.[a-z]{2})?\b|[a-z]{2,4}(?=\/[\w@]{3}))(?:\/[^\s<>"]{0,200}[^\s<>".,;:!?)\]])?/g;
 const HANDLE_PATTERN =
-  /(?<![\w@.])(?:(?:@(?!(?:home|work|school|night)\b)|u\/)[a-z_][\w.]{1,40}\w|[a-z][a-z\d.]{1,30}(?:_(?:[\w.]{0,30}\w)?|#\d{4}\b))/g;
+  /(?<![\w@.])(?:(?:@(?!(?:home|work|school|night)(?!\.?\w))|u\/)[a-z_][\w.]{1,40}\w|[a-z][a-z\d.]{1,30}(?:_(?:[\w.]{0,30}\w)?|#\d{4}\b))/g;
 
 const AT_WORDS = new WordList('at arroba');
 const DOT_WORDS = new WordList('dot ponto punto');

@@ -5,7 +5,7 @@ const GENERIC_NAME_ENDING =
   /.{2}(?:azepam|zolam|oxetin|faxin|triptilin|pramin|[ztn]apin|tiapin|peridon|peridol|prazol|azin|olol|pril|sartan|statin|barbital|codon|glutid|cilin|triptan|afil)$/;
 const NON_MEDICATION_KEY = /^(?:magazin|amazin)$/;
 
-let genericNamesByKey: Map<string, string> | null = null;
+let entriesByName: Map<string, string> | null = null;
 
 /** Reduces "sertraline" and "sertralina" to one key. */
 function getSpellingKey(foldedWord: string): string {
@@ -17,14 +17,22 @@ function getSpellingKey(foldedWord: string): string {
     .replace(/(?<=.{5})[aeo]$/, '');
 }
 
-/** Returns one value for all generic, brand and translated names of a medication, or null for another word. */
-export function identifyMedication(foldedWord: string): string | null {
-  genericNamesByKey ??= new Map(
+/** Only a generic name has spelling variants: the key of "Concerta" would match "concert". */
+function indexEntries(): Map<string, string> {
+  return new Map(
     MEDICATION_NAMES.trim()
       .split(/\s+/)
-      .flatMap((entry) => entry.split('/').map((name) => [getSpellingKey(name), entry] as const)),
+      .flatMap((entry) => {
+        const [genericName = '', ...otherNames] = entry.split('/');
+        return [getSpellingKey(genericName), ...otherNames].map((name) => [name, entry] as const);
+      }),
   );
+}
+
+/** Returns one value for all generic, brand and translated names of a medication, or null for another word. */
+export function identifyMedication(foldedWord: string): string | null {
+  entriesByName ??= indexEntries();
   const key = getSpellingKey(foldedWord);
   const isGenericName = GENERIC_NAME_ENDING.test(key) && !NON_MEDICATION_KEY.test(key);
-  return genericNamesByKey.get(key) ?? (isGenericName ? key : null);
+  return entriesByName.get(foldedWord) ?? entriesByName.get(key) ?? (isGenericName ? key : null);
 }
