@@ -7,7 +7,7 @@ async function openProgress(preview: Preview, fullName: string) {
   await preview.getControl('radio', 'Progress').click();
 }
 
-test('progress: chart and score sheet', async ({ preview }) => {
+test('progress: chart and score form', async ({ preview }) => {
   await preview.openApp();
   await openProgress(preview, 'Helena Duarte');
   await captureState(preview, 'progress');
@@ -16,7 +16,8 @@ test('progress: chart and score sheet', async ({ preview }) => {
   await preview.fillField('Total', '28');
   await preview.pressButton('Save score');
   await captureState(preview, 'score-invalid');
-  await preview.pressButton('Close');
+  await preview.pressButton('Cancel');
+  await preview.pressButton('Discard changes');
   await preview.getControl('button', /^PHQ-9, 18/).scrollIntoViewIfNeeded();
   await captureState(preview, 'progress-history');
   await preview.pressButton(/^PHQ-9, 18/);

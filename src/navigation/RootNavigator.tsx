@@ -15,6 +15,7 @@ import { FEE_SCREENS } from '../features/fees/feeScreens';
 import { useLock } from '../features/lock/LockContext';
 import { PATIENT_IMPORT_SCREENS } from '../features/patientImport/patientImportScreens';
 import { PATIENT_SCREENS } from '../features/patients/patientScreens';
+import { PROGRESS_SCREENS } from '../features/progress/progressScreens';
 import { RECORD_SCREENS } from '../features/records/recordScreens';
 import { REPORT_SCREENS } from '../features/reports/reportScreens';
 import { SESSION_SCREENS } from '../features/sessions/sessionScreens';
@@ -31,6 +32,7 @@ const SCREENS: ScreenMap<FeatureRoutes> = {
   ...FEE_SCREENS,
   ...PATIENT_IMPORT_SCREENS,
   ...PATIENT_SCREENS,
+  ...PROGRESS_SCREENS,
   ...RECORD_SCREENS,
   ...REPORT_SCREENS,
   ...SESSION_SCREENS,

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { enterPasscode, fillField, lockApp, pressButton } from '../actions';
 import { addPatient } from '../builders';
 import { openProgress } from '../progressActions';
-import { renderApp, waitForPatientsTab } from '../renderApp';
+import { renderApp } from '../renderApp';
 
 describe('progress faults', () => {
   it('keeps the typed total when the disk is full', async () => {
@@ -19,15 +19,15 @@ describe('progress faults', () => {
     expect(await screen.findByLabelText('Total')).toHaveDisplayValue('12');
   });
 
-  it('closes the score sheet on a lock', async () => {
+  it('keeps the typed total through a lock', async () => {
     const { services } = await renderApp({ seed: addPatient });
     await openProgress();
     await pressButton('Add a score');
+    await fillField('Total', '12');
 
     await lockApp(services);
     await enterPasscode(services);
 
-    await waitForPatientsTab();
-    expect(screen.queryByLabelText('Total')).toBeNull();
+    expect(await screen.findByLabelText('Total')).toHaveDisplayValue('12');
   });
 });

@@ -76,6 +76,32 @@ describe('ProgressView', () => {
     expect(await screen.findByText('No scores yet')).toBeOnTheScreen();
   });
 
+  it('reopens an unsaved score that was kept as a draft', async () => {
+    await renderApp({ seed: addPatient });
+    await openProgress();
+    await pressButton('Add a score');
+    await fillField('Total', '12');
+
+    await pressButton('Cancel');
+    await pressButton('Keep as draft');
+    await pressButton('Add a score');
+
+    expect(await screen.findByLabelText('Total')).toHaveDisplayValue('12');
+  });
+
+  it('leaves no draft of a score that was edited and then deleted', async () => {
+    const { database } = await renderApp({ seed: seedOneScore });
+    await openProgress();
+    await pressButton(/^PHQ-9, 18/);
+    await fillField('Total', '13');
+
+    await pressButton('Delete score');
+    await pressButton('Delete');
+    await screen.findByText('No scores yet');
+
+    expect(await database.selectFrom('drafts').selectAll().execute()).toEqual([]);
+  });
+
   it('gives the chart a text alternative', async () => {
     await renderApp({ seed: seedOneScore });
 

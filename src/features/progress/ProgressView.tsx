@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -10,16 +11,14 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { Column } from '../../ui/Layout';
-import { useOverlay } from '../../ui/overlay/OverlayProvider';
 import { QueryFallback } from '../../ui/QueryFallback';
 import { useDatabaseQuery } from '../storage/useDatabaseQuery';
 import { AttendanceFigures } from './AttendanceFigures';
 import { ScoreHistory } from './ScoreHistory';
 import { ScoreSeriesCard } from './ScoreSeriesCard';
-import { ScoreSheet } from './ScoreSheet';
 
 export function ProgressView({ patient }: { patient: Patient }): ReactNode {
-  const presentOverlay = useOverlay();
+  const navigation = useNavigation();
   const query = useDatabaseQuery(['progress', patient.id], async (database) => ({
     scores: await listScores(database, patient.id),
     attendance: await countAttendance(database, patient.id),
@@ -29,20 +28,13 @@ export function ProgressView({ patient }: { patient: Patient }): ReactNode {
   const { scores, attendance, unpaidCents } = query.data;
   const hasFee = patient.feeCents !== null || unpaidCents > 0;
 
-  function openScoreSheet(score: Score | null): void {
-    void presentOverlay((close) => (
-      <ScoreSheet
-        patientId={patient.id}
-        score={score}
-        defaultScale={scores.at(-1)?.scale ?? 'PHQ-9'}
-        onClose={() => close(null)}
-      />
-    ));
+  function openScoreForm(score?: Score): void {
+    navigation.navigate('ScoreForm', { patientId: patient.id, scoreId: score?.id });
   }
 
   const figures = <AttendanceFigures attendance={attendance} unpaidCents={hasFee ? unpaidCents : null} />;
   const addButton = (
-    <Button label="Add a score" icon={Plus} variant="secondary" onPress={() => openScoreSheet(null)} />
+    <Button label="Add a score" icon={Plus} variant="secondary" onPress={() => openScoreForm()} />
   );
 
   if (scores.length === 0) {
@@ -69,7 +61,7 @@ export function ProgressView({ patient }: { patient: Patient }): ReactNode {
       ))}
       {figures}
       {addButton}
-      <ScoreHistory scores={scores} onPressScore={openScoreSheet} />
+      <ScoreHistory scores={scores} onPressScore={openScoreForm} />
     </Column>
   );
 }

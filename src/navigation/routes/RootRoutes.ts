@@ -8,6 +8,7 @@ import type { DocumentRoutes } from './DocumentRoutes';
 import type { FeeRoutes } from './FeeRoutes';
 import type { PatientImportRoutes } from './PatientImportRoutes';
 import type { PatientRoutes } from './PatientRoutes';
+import type { ProgressRoutes } from './ProgressRoutes';
 import type { RecordRoutes } from './RecordRoutes';
 import type { ReportRoutes } from './ReportRoutes';
 import type { SessionRoutes } from './SessionRoutes';
@@ -29,6 +30,7 @@ export type FeatureRoutes = AgendaRoutes &
   FeeRoutes &
   PatientImportRoutes &
   PatientRoutes &
+  ProgressRoutes &
   RecordRoutes &
   ReportRoutes &
   SessionRoutes &
