@@ -7,7 +7,8 @@ interface ContactActions {
 }
 
 // The first run of digits and separators, so that "ext. 12" or a second number is not dialed with it.
-const PHONE_NUMBER = /\+?[\d(][\d\s().\-–]*/;
+// A slash is a separator only after an area code, as in "030/1234567".
+const PHONE_NUMBER = /(?:\+[\s(]*)?(?:\d{2,5} ?\/ ?)?\d[\d\s().\p{Pd}]*/u;
 
 export function useContactActions(): ContactActions {
   const { linking } = useServices();
