@@ -51,10 +51,13 @@ function PatientForm({ patient, draft }: PatientFormProps): ReactNode {
   const offerToCancelFutureSessions = useOfferToCancelFutureSessions();
   const [patientId] = useState(() => patient?.id ?? random.createId());
   const today = toCalendarDate(clock.getTime());
+  const baseValues = toPatientFormValues(patient ?? createEmptyPatientFields(today), locale.decimalSeparator);
+  // One at a time: a save that followed a deletion would insert the patient again.
+  const [runExclusively] = useSingleFlight((action: () => Promise<void>) => action());
 
   const { form, writer, isRestored, validateForm } = useDraftForm({
     draftKey: createDraftKey(patient?.id),
-    baseValues: toPatientFormValues(patient ?? createEmptyPatientFields(today), locale.decimalSeparator),
+    baseValues,
     draft,
     isNew: patient === null,
     schema: createPatientSchema(today),
@@ -77,7 +80,7 @@ function PatientForm({ patient, draft }: PatientFormProps): ReactNode {
     });
   }
 
-  const [saveForm] = useSingleFlight(async () => {
+  async function saveForm(): Promise<void> {
     const submission = await validateForm();
     if (!submission || !(await confirmName(submission.fields.fullName))) return;
     const { fields, commit } = submission;
@@ -86,13 +89,18 @@ function PatientForm({ patient, draft }: PatientFormProps): ReactNode {
       await offerToCancelFutureSessions(patientId);
     showToast({ message: 'Patient saved' });
     navigation.goBack();
-  });
+  }
 
   async function deleteAndClose(savedPatient: Patient): Promise<void> {
     const outcome = await deletePatient(savedPatient);
     if (outcome === 'cancelled') return;
-    // After archiving, other edits in the form stay as a draft and the leave guard asks about them.
-    if (outcome === 'deleted') await writer.discardChanges();
+    if (outcome === 'deleted') {
+      await writer.discardChanges();
+    } else {
+      // Other edits stay as a draft, and the leave guard asks about them. Saving them must not undo the archiving.
+      form.setValue('status', 'archived');
+      await writer.resetBaseValues({ ...baseValues, status: 'archived' });
+    }
     navigation.dispatch(StackActions.popToTop());
   }
 
@@ -101,7 +109,7 @@ function PatientForm({ patient, draft }: PatientFormProps): ReactNode {
       title={patient ? 'Edit patient' : 'New patient'}
       backLabel="Cancel"
       onBack={navigation.goBack}
-      action={<Button label="Save" variant="plain" onPress={saveForm} />}
+      action={<Button label="Save" variant="plain" onPress={() => runExclusively(saveForm)} />}
     />
   );
   return (
@@ -113,7 +121,7 @@ function PatientForm({ patient, draft }: PatientFormProps): ReactNode {
           label="Delete patient"
           icon={Trash}
           variant="danger"
-          onPress={() => deleteAndClose(patient)}
+          onPress={() => runExclusively(() => deleteAndClose(patient))}
         />
       )}
     </ScrollScreen>
