@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { Column } from '../Layout';
 import { Text } from '../Text';
 import { createThemedStyles } from '../theme/ThemeContext';
@@ -14,10 +14,22 @@ interface DialogProps extends PropsWithChildren {
 
 export function Dialog({ title, message, onDismiss, children }: DialogProps): ReactNode {
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  // The field and the buttons come last, and on a small phone the keyboard leaves room for little else.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => scrollViewRef.current?.scrollToEnd());
+    return () => subscription.remove();
+  }, []);
+
   return (
     <Scrim alignment="center" onDismiss={onDismiss}>
       <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          ref={scrollViewRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           <Text role="heading" variant="title">
             {title}
           </Text>
