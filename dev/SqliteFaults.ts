@@ -7,6 +7,7 @@ const READ_STATEMENT = /^\s*select\b/i;
 export class SqliteFaults {
   isDiskFull = false;
   doReadsFail = false;
+  isFileDamaged = false;
   private heldReads: { released: Promise<void>; release: () => void } | null = null;
 
   /** Keeps every read pending, which shows the loading states, until it is called with false. */
@@ -34,6 +35,7 @@ export class SqliteFaults {
         if (READ_STATEMENT.test(sql)) {
           await this.heldReads?.released;
           if (this.doReadsFail) throw new Error('disk I/O error');
+          if (this.isFileDamaged) throw new Error('database disk image is malformed');
         }
         return connection.executeStatement(sql, parameters);
       },

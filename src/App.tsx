@@ -12,7 +12,6 @@ import { StorageProvider } from './features/storage/StorageProvider';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './services/Services';
 import { ServicesContext, useServices } from './services/ServicesContext';
-import { ErrorBoundary } from './ui/ErrorBoundary';
 import { FormatterProvider } from './ui/FormatterProvider';
 import { LoadingState } from './ui/LoadingState';
 import { Screen } from './ui/Screen';
@@ -24,7 +23,7 @@ function UnlockedContent(): ReactNode {
   if (state.status === 'opening') {
     return (
       <Screen>
-        <LoadingState />
+        <LoadingState message={state.progressMessage} />
       </Screen>
     );
   }
@@ -55,9 +54,7 @@ function ThemedContent(): ReactNode {
   return (
     <ThemeProvider appearance={settings?.appearance ?? 'system'}>
       <LockGate autoLockSec={settings?.autoLockSec ?? DEFAULT_AUTO_LOCK_SEC}>
-        <ErrorBoundary>
-          <UnlockedContent />
-        </ErrorBoundary>
+        <UnlockedContent />
       </LockGate>
     </ThemeProvider>
   );

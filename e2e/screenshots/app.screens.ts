@@ -18,6 +18,17 @@ test('disclaimer and settings', async ({ preview }) => {
   await captureState(preview, 'about');
 });
 
+test('erasing', async ({ preview }) => {
+  await preview.openApp('empty');
+  await preview.openTab('Settings');
+  await preview.pressButton('Erase all data');
+  await preview.fillField('Type ERASE to confirm', 'ERASE');
+  await preview.setPanelCheckbox('Reads wait', true);
+  await preview.pressButton('Erase everything');
+  await preview.getText('Erasing all data…').waitFor();
+  await captureState(preview, 'settings-erasing');
+});
+
 test('lock', async ({ preview }) => {
   await preview.openApp('empty');
   await preview.setPanelCheckbox('In the app switcher', true);

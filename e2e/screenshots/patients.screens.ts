@@ -54,3 +54,20 @@ test('patient loading and error', async ({ preview }) => {
   await preview.getControl('switch', 'Show archived').click();
   await captureState(preview, 'patients-error');
 });
+
+test('restored draft and failed reload', async ({ preview }) => {
+  await preview.openApp();
+  await preview.openPatient('Helena Duarte');
+  await preview.pressButton('Edit');
+  await preview.fillField('Preferred name', 'Leninha');
+  await preview.pressButton('Cancel');
+  await preview.pressButton('Keep as draft');
+  await preview.pressButton('Edit');
+  await captureState(preview, 'patient-form-restored');
+  await preview.pressButton('Cancel');
+  await preview.setPanelCheckbox('Reads fail', true);
+  await preview.pressButton('Keep as draft');
+  await captureState(preview, 'patient-reload-error');
+  await preview.pressButton('Back');
+  await captureState(preview, 'patients-reload-error');
+});

@@ -4,12 +4,10 @@ import { fillField, openTab, pressButton } from '../actions';
 import { renderAppWithAi } from '../aiActions';
 import { addPatient } from '../builders';
 import { renderApp } from '../renderApp';
+import { confirmErase } from '../storageActions';
 
 async function eraseAllData() {
-  await openTab('Settings');
-  await pressButton('Erase all data');
-  await fillField('Type ERASE to confirm', 'ERASE');
-  await pressButton('Erase everything');
+  await confirmErase();
   await screen.findByText('All data erased');
 }
 

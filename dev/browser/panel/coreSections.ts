@@ -23,6 +23,11 @@ export function createDataSection({ files, sqliteFaults }: Fakes): PanelSection 
         onChange: (isFull) => (sqliteFaults.isDiskFull = files.isDiskFull = isFull),
       },
       { kind: 'checkbox', label: 'Reads fail', onChange: (doFail) => (sqliteFaults.doReadsFail = doFail) },
+      {
+        kind: 'checkbox',
+        label: 'File is damaged',
+        onChange: (isDamaged) => (sqliteFaults.isFileDamaged = isDamaged),
+      },
       { kind: 'checkbox', label: 'Reads wait', onChange: (areHeld) => sqliteFaults.setReadsHeld(areHeld) },
     ],
   };

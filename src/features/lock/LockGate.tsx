@@ -2,6 +2,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { releasePageCache } from '../../database/maintenance';
+import { ErrorBoundary } from '../../ui/ErrorBoundary';
 import { IconTile } from '../../ui/Icon';
 import { InertLayer } from '../../ui/InertLayer';
 import { OverlayProvider } from '../../ui/overlay/OverlayProvider';
@@ -16,7 +17,7 @@ import { useLockState } from './useLockState';
 export function LockGate({ autoLockSec, children }: PropsWithChildren<{ autoLockSec: number }>): ReactNode {
   const styles = useStyles();
   const [state, dispatch] = useLockState(autoLockSec);
-  const { state: storageState } = useStorage();
+  const { state: storageState, teardownEvents } = useStorage();
   const database = storageState.status === 'ready' ? storageState.database : null;
   const isLocked = state.phase !== 'unlocked';
   const isHidden = isLocked || state.appStatus !== 'active';
@@ -40,9 +41,13 @@ export function LockGate({ autoLockSec, children }: PropsWithChildren<{ autoLock
     <View style={styles.root}>
       <InertLayer isInert={isLocked} isInvisible={isLocked}>
         <LockContext value={lock}>
-          <ToastProvider>
-            <OverlayProvider isSuspended={isLocked}>{hasEverUnlocked && children}</OverlayProvider>
-          </ToastProvider>
+          <ErrorBoundary>
+            <ToastProvider>
+              <OverlayProvider isSuspended={isLocked} dismissEvents={teardownEvents}>
+                {hasEverUnlocked && children}
+              </OverlayProvider>
+            </ToastProvider>
+          </ErrorBoundary>
         </LockContext>
       </InertLayer>
       {isHidden && (

@@ -6,6 +6,7 @@ import { Header } from '../../ui/Header';
 import { Column } from '../../ui/Layout';
 import { List } from '../../ui/List';
 import { QueryFallbackScreen } from '../../ui/QueryFallback';
+import { ReloadFailureBanner } from '../../ui/ReloadFailureBanner';
 import { Screen } from '../../ui/Screen';
 import { SegmentedControl, type Option } from '../../ui/SegmentedControl';
 import { SPACING } from '../../ui/theme/tokens';
@@ -42,6 +43,7 @@ export function PatientDetailScreen({ navigation, route }: ScreenProps<'PatientD
     <Column gap="md" style={styles.listHeader}>
       <PatientHeader patient={patient} />
       <PatientActions patientId={patientId} />
+      <ReloadFailureBanner queries={[patientQuery, timeline.query]} />
       <PatientUnpaidBanner patientId={patientId} />
       {patient.status === 'active' && <SeriesEndingBanner patientId={patientId} />}
       <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />

@@ -11,6 +11,7 @@ import { TabHeader } from '../../ui/Header';
 import { Column, Row } from '../../ui/Layout';
 import { List } from '../../ui/List';
 import { QueryFallback } from '../../ui/QueryFallback';
+import { ReloadFailureBanner } from '../../ui/ReloadFailureBanner';
 import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
 import { InlineSwitch } from '../../ui/Switch';
@@ -32,11 +33,12 @@ function PatientListContent(): ReactNode {
     countPatients(database, 'archived'),
   );
 
-  if (!patientsQuery.isSuccess) return <QueryFallback query={patientsQuery} />;
-  if (!archivedCountQuery.isSuccess) return <QueryFallback query={archivedCountQuery} />;
+  if (!patientsQuery.data) return <QueryFallback query={patientsQuery} />;
+  if (archivedCountQuery.data === undefined) return <QueryFallback query={archivedCountQuery} />;
   const patients = patientsQuery.data;
   const archivedCount = archivedCountQuery.data;
-  if (patients.length === 0 && archivedCount === 0) return <NoPatientsState />;
+  if (patients.length === 0 && archivedCount === 0)
+    return patientsQuery.isError ? <QueryFallback query={patientsQuery} /> : <NoPatientsState />;
 
   const activeCount = patients.filter((patient) => patient.status === 'active').length;
   const archivedSwitch = (
@@ -50,6 +52,7 @@ function PatientListContent(): ReactNode {
         </Text>
         {archivedSwitch}
       </Row>
+      <ReloadFailureBanner queries={[patientsQuery, archivedCountQuery]} />
       <BackupReminder />
     </Column>
   );

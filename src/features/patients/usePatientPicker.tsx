@@ -27,7 +27,7 @@ interface PatientChoicesProps {
 function PatientChoices({ excludedPatientId, onPick }: PatientChoicesProps): ReactNode {
   const [query, setQuery] = useState('');
   const patientsQuery = usePatientSummaries(true);
-  if (!patientsQuery.isSuccess) return <QueryFallback query={patientsQuery} />;
+  if (!patientsQuery.data) return <QueryFallback query={patientsQuery} />;
 
   const candidates = patientsQuery.data.filter((patient) => patient.id !== excludedPatientId);
   if (candidates.length === 0) {

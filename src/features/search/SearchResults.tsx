@@ -6,9 +6,10 @@ import type { PatientSummary } from '../../database/patientSummaries';
 import { formatCount } from '../../domain/text';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { Row } from '../../ui/Layout';
+import { Column, Row } from '../../ui/Layout';
 import { List } from '../../ui/List';
 import { QueryFallback } from '../../ui/QueryFallback';
+import { ReloadFailureBanner } from '../../ui/ReloadFailureBanner';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/tokens';
 import { SearchResultCard } from './SearchResultCard';
@@ -34,26 +35,30 @@ export function SearchResults({
     query,
     patients.map((patient) => patient.id),
   );
-  if (!search.isSuccess) return <QueryFallback query={search} />;
+  if (!search.data) return <QueryFallback query={search} />;
 
+  const { query: answeredQuery } = search.data;
   const matchingIds = new Set(search.data.matchingIds);
   const matchingPatients = patients.filter((patient) => matchingIds.has(patient.id));
-  const { isFetching } = search;
+  const { isFetching, isError } = search;
   return (
     <List
       data={matchingPatients}
       keyExtractor={(patient) => patient.id}
-      renderItem={({ item }) => <SearchResultCard patient={item} query={search.data.query} />}
+      renderItem={({ item }) => <SearchResultCard patient={item} query={answeredQuery} />}
       ListHeaderComponent={
-        <Row isSpread isWrapping style={styles.header}>
-          <Text aria-live="polite" variant="secondary" weight="semibold" color="textSecondary">
-            {isFetching ? 'Searching…' : formatCount(matchingPatients.length, 'patient')}
-          </Text>
-          {headerAccessory}
-        </Row>
+        <Column gap="xs" style={styles.header}>
+          <Row isSpread isWrapping style={styles.summary}>
+            <Text aria-live="polite" variant="secondary" weight="semibold" color="textSecondary">
+              {isFetching ? 'Searching…' : formatCount(matchingPatients.length, 'patient')}
+            </Text>
+            {headerAccessory}
+          </Row>
+          <ReloadFailureBanner queries={[search]} />
+        </Column>
       }
       ListEmptyComponent={
-        isFetching ? null : (
+        isFetching || isError ? null : (
           <EmptyState
             isInline
             icon={SearchX}
@@ -78,5 +83,6 @@ export function SearchResults({
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: MIN_TOUCH_SIZE, marginLeft: SPACING.xs, marginBottom: SPACING.xs },
+  header: { paddingBottom: SPACING.xs },
+  summary: { minHeight: MIN_TOUCH_SIZE, marginLeft: SPACING.xs },
 });

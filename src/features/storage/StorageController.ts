@@ -5,19 +5,20 @@ import { isCorruptionError } from '../../database/databaseErrors';
 import { openStorage, type StorageServices } from '../../database/openStorage';
 import { getSettings } from '../../database/settings';
 import { Emitter } from '../../domain/Emitter';
-import type { StorageState } from './StorageContext';
+import type { ReopenOptions, StorageState } from './StorageContext';
 
 /** Owns the connection, the settings row and the query cache, which open and close together. */
 export class StorageController {
   readonly stateEvents = new Emitter();
   readonly writeEvents = new Emitter();
+  readonly teardownEvents = new Emitter();
   readonly queryClient = new QueryClient({
     // No gcTime: an unobserved result would keep patient text in memory, and could seed a form with stale values.
     defaultOptions: { queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 } },
     queryCache: new QueryCache({
       onError: (error) => {
         if (isCorruptionError(error))
-          this.setState({ status: 'failed', failure: 'damaged', openCount: this.openCount });
+          this.tearDownScreens({ status: 'failed', failure: 'damaged', openCount: this.openCount });
       },
     }),
   });
@@ -31,10 +32,10 @@ export class StorageController {
 
   readonly getState = (): StorageState => this.state;
 
-  readonly reopenStorage = (whileClosed?: () => Promise<void>): Promise<void> =>
+  readonly reopenStorage = (whileClosed?: () => Promise<void>, options?: ReopenOptions): Promise<void> =>
     this.enqueueTransition(async () => {
       try {
-        await this.closeConnection();
+        await this.closeConnection(options);
         await whileClosed?.();
       } finally {
         await this.openConnection();
@@ -45,10 +46,11 @@ export class StorageController {
     return this.enqueueTransition(() => this.closeConnection());
   }
 
-  /** Reloads the settings and every query on screen. */
   readonly refreshData = async (): Promise<void> => {
     if (this.state.status !== 'ready') return;
-    const settings = await getSettings(this.state.database);
+    // A failed read must not skip the queries, whose screens report their own failures.
+    const { database, settings: previousSettings } = this.state;
+    const settings = await getSettings(database).catch(() => previousSettings);
     if (this.state.status === 'ready' && JSON.stringify(settings) !== JSON.stringify(this.state.settings)) {
       this.setState({ ...this.state, settings });
     }
@@ -69,12 +71,22 @@ export class StorageController {
     this.setState({ ...result, openCount: ++this.openCount });
   }
 
-  private async closeConnection(): Promise<void> {
-    this.setState({ status: 'opening' });
+  private async closeConnection({ progressMessage, beforeClose }: ReopenOptions = {}): Promise<void> {
+    this.tearDownScreens({ status: 'opening', progressMessage });
     this.queryClient.clear();
     const { database } = this;
     this.database = null;
-    if (database) await closeDatabase(database);
+    if (!database) return;
+    try {
+      await beforeClose?.(database);
+    } finally {
+      await closeDatabase(database);
+    }
+  }
+
+  private tearDownScreens(state: StorageState): void {
+    this.teardownEvents.emit();
+    this.setState(state);
   }
 
   private setState(state: StorageState): void {

@@ -31,8 +31,8 @@ export function StorageProvider({ children }: PropsWithChildren): ReactNode {
   });
 
   const storage = useMemo(() => {
-    const { writeEvents, refreshData, reopenStorage } = controller;
-    return { state, writeEvents, refreshData, reopenStorage };
+    const { writeEvents, teardownEvents, refreshData, reopenStorage } = controller;
+    return { state, writeEvents, teardownEvents, refreshData, reopenStorage };
   }, [controller, state]);
 
   return (

@@ -13,15 +13,15 @@ async function replaceWithEmptyStorage(services: Services): Promise<void> {
   await eraseStorage(services);
   const result = await openStorage(services);
   if (result.status !== 'ready') return;
-  // The disclaimer is shown once, and this user has seen it.
-  await updateSettings(result.database, { disclaimerAccepted: true });
+  // The disclaimer is shown once, and this user has seen it. A failed write only shows it again.
+  await Promise.allSettled([updateSettings(result.database, { disclaimerAccepted: true })]);
   await closeDatabase(result.database);
 }
 
 /** Asks for the typed confirmation, then erases. It works without an open database. */
 export function useEraseAllData(): () => Promise<void> {
   const services = useServices();
-  const { state, reopenStorage } = useStorage();
+  const { reopenStorage } = useStorage();
   const dialogs = useDialogs();
   const showToast = useToast();
 
@@ -34,10 +34,14 @@ export function useEraseAllData(): () => Promise<void> {
       confirmLabel: 'Erase everything',
     });
     if (!isConfirmed) return;
-    const areEventsRemoved =
-      state.status !== 'ready' || (await removeAllCalendarEvents(state.database, services.calendar));
+    let areEventsRemoved = true;
     try {
-      await reopenStorage(() => replaceWithEmptyStorage(services));
+      await reopenStorage(() => replaceWithEmptyStorage(services), {
+        progressMessage: 'Erasing all data…',
+        beforeClose: async (database) => {
+          areEventsRemoved = await removeAllCalendarEvents(database, services.calendar);
+        },
+      });
       showToast({ message: 'All data erased' });
       if (!areEventsRemoved)
         await dialogs.showMessage({

@@ -32,8 +32,7 @@ export function useWrite(): ExecuteWrite {
       void dialogs.showMessage({ title: failureTitle, message: describeWriteFailure(error) });
       return false;
     }
-    // The write is committed, so a failed reload must not be reported as a failed write.
-    await Promise.allSettled([refreshData()]);
+    await refreshData();
     writeEvents.emit();
     return true;
   };

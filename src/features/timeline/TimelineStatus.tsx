@@ -12,7 +12,7 @@ import type { TimelineModel } from './useTimeline';
 /** What precedes the timeline's rows: its loading, error or empty state, or the collapsed future sessions. */
 export function TimelineStatus({ timeline }: { timeline: TimelineModel }): ReactNode {
   const { query, includesLaterOccurrences, toggleLaterOccurrences } = timeline;
-  if (!query.isSuccess) return <QueryFallback query={query} isInline />;
+  if (!query.data) return <QueryFallback query={query} isInline />;
   const { entries, laterOccurrenceCount } = query.data;
   if (entries.length === 0) {
     return (

@@ -16,10 +16,15 @@ export function useTimeline(patientId: string): TimelineModel {
   const now = useCurrentTime();
   const [limit, setLimit] = useState(TIMELINE_PAGE_SIZE);
   const [includesLaterOccurrences, setIncludesLaterOccurrences] = useState(false);
-  const options = { patientId, now, limit, includesLaterOccurrences };
-  const query = useDatabaseQuery(['timeline', options], (database) => getTimeline(database, options), {
-    keepsPreviousData: true,
-  });
+  const options = { patientId, limit, includesLaterOccurrences };
+  // `now` is not in the key: each minute would start a new query, whose failure would empty the timeline.
+  const query = useDatabaseQuery(
+    ['timeline', options],
+    (database) => getTimeline(database, { ...options, now }),
+    {
+      keepsPreviousData: true,
+    },
+  );
   return {
     query,
     now,

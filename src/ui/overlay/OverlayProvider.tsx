@@ -9,6 +9,7 @@ import {
   type ReactNode,
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import type { Emitter } from '../../domain/Emitter';
 import { useBackButton } from '../../services/useBackButton';
 import { useRequiredContext } from '../../services/useRequiredContext';
 import { InertLayer } from '../InertLayer';
@@ -37,14 +38,15 @@ function OverlayLayer({ overlay, isCovered }: { overlay: Overlay; isCovered: boo
   );
 }
 
-/**
- * Hosts dialogs and sheets inside the view tree, because native modals render above the lock screen.
- * Suspending dismisses what is open. An overlay presented while suspended waits until the suspension ends.
- */
-export function OverlayProvider({
-  isSuspended,
-  children,
-}: PropsWithChildren<{ isSuspended: boolean }>): ReactNode {
+interface OverlayProviderProps extends PropsWithChildren {
+  /** Suspending dismisses what is open. An overlay presented while suspended waits until the suspension ends. */
+  isSuspended: boolean;
+  /** Each event dismisses what is open. Overlays would otherwise outlive the screens that presented them. */
+  dismissEvents: Emitter;
+}
+
+/** Hosts dialogs and sheets inside the view tree, because native modals render above the lock screen. */
+export function OverlayProvider({ isSuspended, dismissEvents, children }: OverlayProviderProps): ReactNode {
   const [overlays, setOverlays] = useState<Overlay[]>([]);
   const nextIdRef = useRef(0);
 
@@ -65,6 +67,7 @@ export function OverlayProvider({
   useEffect(() => {
     if (isSuspended) dismissAll();
   }, [isSuspended]);
+  useEffect(() => dismissEvents.subscribe(() => dismissAll()), [dismissEvents]);
 
   const visibleOverlays = isSuspended ? [] : overlays;
   return (
