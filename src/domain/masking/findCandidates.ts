@@ -5,7 +5,6 @@ import type { Note } from './text/Note';
 import { foldWord, hasNameCasing, type Token } from './text/tokenize';
 import { MONTHS, RELATIVES, ROLES, TITLES } from './wordLists/grammar';
 import { ORGANIZATION_PREFIXES } from './wordLists/organizationWords';
-
 import { THERAPY_WORDS } from './wordLists/therapyWords';
 
 const MAX_CANDIDATE_COUNT = 12;
@@ -15,7 +14,7 @@ const MIN_WORD_LENGTH = 4;
 function isPossibleName(note: Note, token: Token): boolean {
   const word = token.folded;
   if (
-    isClinicalUse(token) ||
+    isClinicalUse(note, token) ||
     [MONTHS, ORGANIZATION_PREFIXES, RELATIVES, ROLES, THERAPY_WORDS, TITLES].some((list) => list.has(word))
   ) {
     return false;

@@ -24,6 +24,7 @@ describe('the patient name', () => {
   it.each([
     ['Will Long', 'Will says he will try. Long pause.', '[patient] says he will try. Long pause.'],
     ['Hope Price', 'hope said she lost hope at the price', '[patient] said she lost hope at the price'],
+    ['Faith Ade', 'faith is doubting her faith', '[patient] is doubting her faith'],
     ['An Do', 'An Do will do an exercise.', '[patient] will do an exercise.'],
     ['May Chen', 'May moved house in May.', '[patient] moved house in May.'],
     ['Clara Dias', 'a clara teve uma ideia clara há 3 dias', 'a [patient] teve uma ideia clara há 3 dias'],
@@ -90,6 +91,12 @@ describe('other identifiers', () => {
       'Brother Frank had a frank talk with Dr. Beck.',
       'Brother [person 1] had a frank talk with Dr. [person 2].',
     ],
+    ['She worries about Tavita’s anxiety.', 'She worries about [person 1]’s anxiety.'],
+    ['Ela disse que a terapia de João acabou.', 'Ela disse que a terapia de [person 1] acabou.'],
+    ['He takes Tavita to school.', 'He takes [person 1] to school.'],
+    ['ele é motorista da viação cometa', 'ele é motorista da [organization 1]'],
+    ['Ela viu o Valdir na Localiza.', 'Ela viu o [person 1] na [organization 1].'],
+    ['she attends grace baptist church', 'she attends [organization 1]'],
   ])('masks "%s"', (text, expectedText) => {
     expect(getMaskedText(text)).toBe(expectedText);
   });
@@ -102,6 +109,10 @@ describe('other identifiers', () => {
     'owes $1,250,000 and it is a 20 minute drive',
     'fissura oito de dez e medo de sair na rua com a mãe',
     'Inventario de Beck 24, síndrome de Tourette.',
+    'Gave the California Verbal Learning Test and the Toronto Alexithymia Scale.',
+    'Hoy el Test de la Familia de Porot fue normal.',
+    'She takes Zoloft 50 mg and Zepbound.',
+    'Fasted on Yom Kippur, and read up on the Four Horsemen.',
     'Reason for Referral:\nDifficulty With Concentration, back @ work, calm @home.',
     '',
   ])('keeps "%s"', (text) => {
@@ -120,6 +131,13 @@ describe('placeholders', () => {
       ],
       candidates: [],
     });
+  });
+
+  it.each([
+    ['Mrs Kowalski and her son Adam Kowalski', 'Mrs [person 1] and her son [person 2]'],
+    ['Dr. Sam Patel rang. Dr. Patel agrees.', 'Dr. [person 1] rang. Dr. [person 1] agrees.'],
+  ])('joins a titled surname to a full name only with the same title in "%s"', (text, expectedText) => {
+    expect(getMaskedText(text)).toBe(expectedText);
   });
 
   it('skips a number that the text already uses', () => {

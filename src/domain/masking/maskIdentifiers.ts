@@ -4,7 +4,6 @@ import { findDates } from './detectors/dates';
 import { findDictatedInternetAddresses, findWrittenInternetAddresses } from './detectors/internetAddresses';
 import { findEmergencyContact, findRepeatedNames } from './detectors/knownNames';
 import { findPhoneAndDocumentNumbers } from './detectors/numbers';
-
 import { findPatientNames } from './detectors/patientNames';
 import { findPeople } from './detectors/people';
 import { findBirthDate, findStoredPhones } from './detectors/storedFields';
@@ -47,7 +46,7 @@ export function maskIdentifiers(text: string, patient: MaskingPatient): MaskingR
     DETECTORS.flatMap((detect) => detect(note, patient)),
   );
   const spans = resolveOverlaps(note, [...detectedSpans, ...findRepeatedNames(note, detectedSpans)]);
-  const { maskedText, replacements } = assignPlaceholders(note.text, spans);
+  const { maskedText, replacements } = assignPlaceholders(note, spans);
 
   const { note: maskedNote, maskedNames } = maskRemainingNames(new Note(maskedText, note), patient);
   const recordedNames = new Set(

@@ -8,6 +8,7 @@ it.each([
   ['Paciente relata piora do quadro, queixa de cansaço.', 'pt'],
   ['[patient] dice que no duerme por la noche.', 'es'],
   ['Paciente acude por insomnio e irritabilidad.', 'es'],
+  ['[patient] saiu da [organization 1].', 'pt'],
   ['PHQ-9 14', 'en'],
 ])('detects the language of "%s" as %s', (text, expectedLanguage) => {
   expect(detectLanguage(text)).toBe(expectedLanguage);

@@ -1,3 +1,4 @@
+import { PLACEHOLDER_PATTERN } from '../masking/placeholders';
 import { WordList } from '../masking/text/WordList';
 
 export type NoteLanguage = 'en' | 'pt' | 'es';
@@ -32,10 +33,11 @@ const MARKERS: Record<NoteLanguage, LanguageMarkers> = {
   },
 };
 
-/** Returns the language with the most markers in `text`, and English on a tie. */
+/** Returns the language with the most markers in `text`, and English on a tie. Placeholders do not count. */
 export function detectLanguage(text: string): NoteLanguage {
   const words =
     text
+      .replace(PLACEHOLDER_PATTERN, ' ')
       .normalize('NFC')
       .toLowerCase()
       .match(/[a-zà-ü]+/g) ?? [];

@@ -1,7 +1,6 @@
 import type { IdentifierSpan } from '../maskingResult';
 import type { Note } from '../text/Note';
 import {
-  followsPhrase,
   getNextWord,
   getPreviousWord,
   hasNameCasing,
@@ -13,7 +12,6 @@ import { WordList } from '../text/WordList';
 import { GIVEN_NAMES } from '../wordLists/givenNames';
 import { MONTHS, NAME_CONNECTORS } from '../wordLists/grammar';
 import {
-  EMPLOYER_CUES,
   ENGLISH_SAINTS,
   ORGANIZATION_PREFIXES,
   ORGANIZATION_SUFFIXES,
@@ -23,7 +21,7 @@ import { THERAPY_WORDS } from '../wordLists/therapyWords';
 import { TOWNS } from '../wordLists/towns';
 import { isClinicalUse } from './clinicalContext';
 import { isRelationWord } from './nameContext';
-import { isDistinctive, isOrganizationWord } from './organizationContext';
+import { followsEmployerCue, isDistinctive, isOrganizationWord } from './organizationContext';
 import { createSpan, extendRun, scanTokens } from './spans';
 
 interface CapitalizedRun {
@@ -82,7 +80,7 @@ function hasOrganizationForm({ first, last, words }: CapitalizedRun): boolean {
 
 /** Matches "works at Target", "na escola Sol", "at Ochsner" and "the Fenwick warehouse". */
 function hasOrganizationCue(note: Note, { first, last }: CapitalizedRun): boolean {
-  if (followsPhrase(first, EMPLOYER_CUES) || ORGANIZATION_PREFIXES.has(getPreviousWord(first))) return true;
+  if (followsEmployerCue(first) || ORGANIZATION_PREFIXES.has(getPreviousWord(first))) return true;
   // "at Sam's" is a home, and "at Sam's Diner" is a business.
   if (GIVEN_NAMES.has(first.folded))
     return getPreviousWord(first) === 'at' && first !== last && !isPossessiveSuffix(last);
@@ -95,20 +93,23 @@ function hasOrganizationCue(note: Note, { first, last }: CapitalizedRun): boolea
 }
 
 /** Matches "Reason for Referral:" and "Difficulty With Sleep". */
-function isInHeading({ first, last }: CapitalizedRun): boolean {
+function isInHeading(note: Note, { first, last }: CapitalizedRun): boolean {
   const preposition = first.previous;
   const endsLine = last.next.type === 'boundary' || /[:\n]/.test(last.next.separator);
-  return hasNameCasing(preposition) || (preposition.previous.isCapitalized && endsLine);
+  const followsHeadingWord = preposition.previous.isCapitalized && !note.isUncommonWord(preposition.previous);
+  return hasNameCasing(preposition) || (followsHeadingWord && endsLine);
 }
 
 /** Matches "from Bluebird Care": ordinary words that are capitalized although they name nothing clinical. */
 function isProperNounAfterPreposition(note: Note, run: CapitalizedRun): boolean {
   const { first, words } = run;
-  if (!first.isCapitalized || !NAME_PREPOSITIONS.has(getPreviousWord(first)) || isInHeading(run))
+  if (!first.isCapitalized || !NAME_PREPOSITIONS.has(getPreviousWord(first)) || isInHeading(note, run))
     return false;
   // As in "Escala de Desesperança" and "esquema de Abandono".
+  const head = first.previous.previous;
   const continuesTerm =
-    hasNameCasing(first.previous.previous) || THERAPY_WORDS.has(getPreviousWord(first.previous));
+    first.previous.isAdjacent &&
+    ((hasNameCasing(head) && !note.isUncommonWord(head)) || THERAPY_WORDS.has(head.folded));
   const isClinical = words.some(
     (word) => THERAPY_WORDS.has(word.folded) || note.getWordClass(word) === 'allowed',
   );
@@ -128,7 +129,7 @@ function isOrganization(note: Note, run: CapitalizedRun): boolean {
   // "Family Health Center" names one organization although none of its words is distinctive.
   const isSpecific =
     words.some((word) => isDistinctive(note, word)) || (words.length > 2 && words.some(isOrganizationWord));
-  if (!isSpecific || isClinicalUse(last)) return false;
+  if (!isSpecific || isClinicalUse(note, last)) return false;
   return hasOrganizationForm(run) || hasOrganizationCue(note, run) || isProperNounAfterPreposition(note, run);
 }
 

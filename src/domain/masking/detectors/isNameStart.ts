@@ -92,7 +92,7 @@ function isCapitalizedAmbiguousName(note: Note, token: Token): boolean {
 }
 
 function isAmbiguousName(note: Note, token: Token): boolean {
-  if (isMonthUse(token) || (isClinicalUse(token) && !isIntroduced(token))) return false;
+  if (isMonthUse(token) || (isClinicalUse(note, token) && !isIntroduced(token))) return false;
   // "Addison's" is a disease, unless it is "Addison's mother".
   if (note.getWordClass(token) === 'eponym' && isPossessiveSuffix(token.next) && !isIntroduced(token)) {
     return isRelationWord(getNextWord(token.next));
@@ -106,10 +106,10 @@ function isAmbiguousName(note: Note, token: Token): boolean {
 function isListedName(note: Note, token: Token): boolean {
   if (isIntroduced(token) || isPersonObject(token)) return true;
   const isAcronym = token.isUpperCase && note.isCased && token.text.length <= MAX_ACRONYM_LENGTH;
-  if (isAcronym || isEponymousUse(token)) return false;
+  if (isAcronym || isEponymousUse(note, token)) return false;
   if (GIVEN_NAMES.has(token.folded))
     return token.isCapitalized || token.text.length >= MIN_LOWER_CASE_NAME_LENGTH;
-  return !isClinicalUse(token) && (token.isCapitalized || !note.followsDeterminer(token));
+  return !isClinicalUse(note, token) && (token.isCapitalized || !note.followsDeterminer(token));
 }
 
 /** The English vocabulary is large, so a word that it lacks is probably a name. */
@@ -140,7 +140,7 @@ function isUnknownRomanceName(note: Note, token: Token): boolean {
 
 function isUnknownName(note: Note, token: Token): boolean {
   const isAcronym = token.isUpperCase && note.isCased;
-  if (isAcronym || (isClinicalUse(token) && !isIntroduced(token))) return false;
+  if (isAcronym || (isClinicalUse(note, token) && !isIntroduced(token))) return false;
   if (hasNameCasing(token)) return true;
   if (token.text.length >= MIN_LOWER_CASE_NAME_LENGTH && (isIntroduced(token) || precedesRelation(token)))
     return true;

@@ -36,7 +36,8 @@ const ORDINARY_USE_PRECEDERS = new WordList(`
   false new free good bad own pay pays paid em en muy tao bem tan sempre siempre nunca nao eu yo me se ter
   tem tener tiene e_a pronto tends_to want_to wants_to wanted_to trying_to tries_to going_to need_to
   needs_to has_to have_to used_to able_to how_to not_to can could would should will must cannot t so_much`);
-const COPULAS = new WordList('is was are were be been esta ficou foi');
+// Weaker than the list above: dictation can run one clause into the next, as in "I told her hope was late".
+const WEAK_ORDINARY_USE_PRECEDERS = new WordList('is was are were be been her esta ficou foi');
 const ORDINARY_USE_FOLLOWERS = new WordList('to that of de que');
 
 function isVerbOrNoun(note: Note, token: Token): boolean {
@@ -62,9 +63,8 @@ function isGivenNamePosition(note: Note, token: Token): boolean {
   if (token.isCapitalized || hasNameEvidence(note, token)) return true;
   if (note.isCased && !token.isUpperCase) return false;
   if (followsRelativeOrRole(token) || isPersonObject(token)) return true;
-  const isPredicate = COPULAS.has(getPreviousWord(token));
   if (
-    isPredicate ||
+    WEAK_ORDINARY_USE_PRECEDERS.has(getPreviousWord(token)) ||
     followsPhrase(token, ORDINARY_USE_PRECEDERS) ||
     ORDINARY_USE_FOLLOWERS.has(getNextWord(token))
   )
@@ -78,7 +78,7 @@ export function isUsedAsName(note: Note, token: Token, isGivenName: boolean): bo
   if (isMonthUse(token)) return false;
   if (followsTitle(token) || note.isUncommonWord(token)) return true;
   const wordClass = note.getWordClass(token);
-  if (wordClass === 'eponym') return !isClinicalUse(token);
+  if (wordClass === 'eponym') return !isClinicalUse(note, token);
   if (hasNameCasing(token)) return true;
   if (wordClass === 'function') return isGivenName && token.isCapitalized && isPersonSubject(note, token);
   if (!canBeOrdinaryWord(token.folded, note.language)) return true;

@@ -1,8 +1,25 @@
 import type { Note } from '../text/Note';
-import type { Token } from '../text/tokenize';
+import { followsPhrase, getPreviousWord, type Token } from '../text/tokenize';
+import { WordList } from '../text/WordList';
 import { MONTHS, UNITS } from '../wordLists/grammar';
-import { GENERIC_WORDS, ORGANIZATION_PREFIXES, ORGANIZATION_SUFFIXES } from '../wordLists/organizationWords';
+import {
+  EMPLOYER_CUES,
+  GENERIC_WORDS,
+  OCCUPATIONS,
+  ORGANIZATION_PREFIXES,
+  ORGANIZATION_SUFFIXES,
+} from '../wordLists/organizationWords';
 import { isRelationWord } from './nameContext';
+
+const EMPLOYER_PREPOSITIONS = new WordList('at for da do na no del en');
+
+/** Matches the word after "works at" and "motorista da". */
+export function followsEmployerCue(token: Token): boolean {
+  return (
+    followsPhrase(token, EMPLOYER_CUES) ||
+    (EMPLOYER_PREPOSITIONS.has(getPreviousWord(token)) && OCCUPATIONS.has(getPreviousWord(token.previous)))
+  );
+}
 
 export function isOrganizationWord({ folded }: Token): boolean {
   return ORGANIZATION_PREFIXES.has(folded) || ORGANIZATION_SUFFIXES.has(folded);

@@ -3,7 +3,6 @@ import { canBeOrdinaryWord } from '../text/classifyWord';
 import type { Note } from '../text/Note';
 import { findPatternRanges } from '../text/ranges';
 import { hasNameCasing, listFoldedWords, listFollowingTokens, tokenize, type Token } from '../text/tokenize';
-
 import { GIVEN_NAMES } from '../wordLists/givenNames';
 import { NAME_PARTICLES, NAME_SUFFIXES, RELATIVES, TITLES } from '../wordLists/grammar';
 import { isUsedAsName } from './isUsedAsName';

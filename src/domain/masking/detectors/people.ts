@@ -24,7 +24,7 @@ const NICKNAME_PREFIXES = new WordList('big little lil wee');
 function isNameContinuation(note: Note, token: Token): boolean {
   const wordClass = note.getWordClass(token);
   if (!note.isContentWord(token) || wordClass === 'allowed') return false;
-  if (wordClass === 'eponym' && !token.isCapitalized && isClinicalUse(token)) return false;
+  if (wordClass === 'eponym' && !token.isCapitalized && isClinicalUse(note, token)) return false;
   if (NAME_SUFFIXES.has(token.folded)) return note.language === 'en';
   if (token.isCapitalized) return !isRelationWord(token.folded) || isListedPersonName(token);
   if (token.previous.isCapitalized) return false;
@@ -66,7 +66,7 @@ function matchName(note: Note, first: Token): IdentifierSpan | null {
   if (!isNameStart(note, first)) return null;
   const last = extendRun(first, MAX_NAME_WORD_COUNT, (current) => findNextNameWord(note, current));
   const isPerson = GIVEN_NAMES.has(first.folded) || followsTitle(first) || followsRelativeOrRole(first);
-  if (!isPerson && last !== first && isClinicalUse(last)) return null;
+  if (!isPerson && last !== first && isClinicalUse(note, last)) return null;
   const isTown = !isPerson && first === last && TOWNS.has(first.folded) && !SURNAMES.has(first.folded);
   return createSpan(includeNamePrefixes(note, first), last, isTown ? 'place' : 'person');
 }

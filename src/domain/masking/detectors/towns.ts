@@ -28,7 +28,7 @@ const PLACE_CUES = new WordList(`
   voltou_para voltou_de veio_de foi_para foi_pra natural_de nasceu_em cidade_de interior_de bairro bairro_de
   bairro_do vive_en vivia_en vivir_en mudo_a mudarse_a mudanza_a viaje_a viajo_a viajar_a volver_a_su
   nacio_en pueblo_de ciudad_de barrio barrio_de traslado_a over_from visiting_from down_from up_from
-  viagem_a`);
+  viagem_a viaja_a viaja_para viaja_pra muda_a muda_para vuelve_de volvio_de llego_de chegou_de`);
 const WEAK_PLACE_CUES = new WordList('to from of de para pra a no na do da desde');
 const NAME_PREFIXES = new WordList(`
   north south east west new port fort lake mount san santa santo sao vila villa rio jardim parque puerto
@@ -107,6 +107,6 @@ export function findTowns(note: Note): IdentifierSpan[] {
     const last = extendRun(listedEnd ?? first, MAX_NAME_WORD_COUNT, (current) =>
       findNextNameWord(note, current),
     );
-    return isClinicalUse(first) || isClinicalUse(last) ? null : createSpan(first, last, 'place');
+    return isClinicalUse(note, first) || isClinicalUse(note, last) ? null : createSpan(first, last, 'place');
   });
 }

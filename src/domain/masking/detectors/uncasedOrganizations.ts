@@ -1,7 +1,6 @@
 import type { IdentifierSpan } from '../maskingResult';
 import type { Note } from '../text/Note';
 import {
-  followsPhrase,
   getPreviousWord,
   hasNameCasing,
   isPossessiveSuffix,
@@ -13,7 +12,6 @@ import { WordList } from '../text/WordList';
 import { GIVEN_NAMES } from '../wordLists/givenNames';
 import { NAME_CONNECTORS } from '../wordLists/grammar';
 import {
-  EMPLOYER_CUES,
   ENGLISH_SAINTS,
   GENERIC_WORDS,
   LARGE_EMPLOYERS,
@@ -22,12 +20,14 @@ import {
   SAINTS,
 } from '../wordLists/organizationWords';
 import { TOWNS } from '../wordLists/towns';
+import { isEponymousUse } from './clinicalContext';
 import { isNameMaterial, isPersonSubject } from './nameContext';
-import { isDistinctive } from './organizationContext';
+import { followsEmployerCue, isDistinctive } from './organizationContext';
 import { createSpan, extendRun, scanTokens } from './spans';
 
 const MAX_WORD_COUNT = 3;
 const LOCATION_PREPOSITIONS = new WordList('at from for to na no en da do pela del la');
+const MEMBERSHIP_VERBS = new WordList('attends attended attending joined joining left leaving quit');
 const SPANISH_ARTICLES = new WordList('el la los las les');
 
 function includeSuffixes(last: Token): Token {
@@ -70,12 +70,15 @@ function findPrefix(note: Note, first: Token): Token | null {
   // "escola da Ana" is Ana's school, while "colegio la esperanza" is a name.
   const isOwner = NAME_CONNECTORS.has(getPreviousWord(first)) && GIVEN_NAMES.has(first.folded);
   const hasArticle = SPANISH_ARTICLES.has(afterPrefix.folded) && !isPersonSubject(note, first);
-  return hasArticle || (isNameMaterial(note, first) && !isOwner) ? afterPrefix.previous : null;
+  // In "motorista da viação cometa", the cue shows that an ordinary word is the name.
+  const isEmployer =
+    afterPrefix === first && followsEmployerCue(first.previous) && !isPersonSubject(note, first.previous);
+  return hasArticle || isEmployer || (isNameMaterial(note, first) && !isOwner) ? afterPrefix.previous : null;
 }
 
-function followsEmployerCue(note: Note, first: Token): boolean {
+function isEmployerPosition(note: Note, first: Token): boolean {
   const followsAt = getPreviousWord(first) === 'at';
-  if (followsPhrase(first, EMPLOYER_CUES)) return followsAt || isNameMaterial(note, first);
+  if (followsEmployerCue(first)) return followsAt || isNameMaterial(note, first);
   if (!followsAt) return false;
   if (isNameMaterial(note, first) && first.next.isAdjacent && isNameMaterial(note, first.next)) return true;
   return (
@@ -91,7 +94,7 @@ function matchIntroducedName(note: Note, first: Token): IdentifierSpan | null {
   // The "st" of "1st" has no separator.
   const followsSaint = ENGLISH_SAINTS.has(first.previous.folded) && first.previous.separator !== '';
   const saint = followsSaint && isNameMaterial(note, first) ? first.previous : null;
-  const start = findPrefix(note, first) ?? saint ?? (followsEmployerCue(note, first) ? first : null);
+  const start = findPrefix(note, first) ?? saint ?? (isEmployerPosition(note, first) ? first : null);
   if (!start || !(isDistinctive(note, first) || SAINTS.has(first.folded))) return null;
   return createSpan(start, findNameEnd(note, first), 'organization');
 }
@@ -112,10 +115,21 @@ function matchNameBeforeSuffix(note: Note, suffix: Token): IdentifierSpan | null
   return isName ? createSpan(first, includeSuffixes(suffix), 'organization') : null;
 }
 
-function matchLargeEmployer(first: Token): IdentifierSpan | null {
+/** Matches "attends grace baptist church", but not "left the local church". */
+function matchNameAfterMembershipVerb(note: Note, first: Token): IdentifierSpan | null {
+  if (note.isCased || !MEMBERSHIP_VERBS.has(getPreviousWord(first)) || !isDistinctive(note, first))
+    return null;
+  const suffix = findNearbySuffix(note, first);
+  const hasName = [first, first.next].some(
+    (word) => isNameMaterial(note, word) || GIVEN_NAMES.has(word.folded),
+  );
+  return suffix && hasName ? createSpan(first, includeSuffixes(suffix), 'organization') : null;
+}
+
+function matchLargeEmployer(note: Note, first: Token): IdentifierSpan | null {
   if (!LOCATION_PREPOSITIONS.has(getPreviousWord(first)) && !hasNameCasing(first)) return null;
   const last = matchPhrase(first, LARGE_EMPLOYERS);
-  return last && createSpan(first, last, 'organization');
+  return last && !isEponymousUse(note, first) ? createSpan(first, last, 'organization') : null;
 }
 
 /** Finds employers, schools, clinics and churches without relying on capitals. */
@@ -123,6 +137,9 @@ export function findUncasedOrganizations(note: Note): IdentifierSpan[] {
   return scanTokens(
     note.words,
     (word) =>
-      matchLargeEmployer(word) ?? matchIntroducedName(note, word) ?? matchNameBeforeSuffix(note, word),
+      matchLargeEmployer(note, word) ??
+      matchIntroducedName(note, word) ??
+      matchNameAfterMembershipVerb(note, word) ??
+      matchNameBeforeSuffix(note, word),
   );
 }

@@ -1,9 +1,19 @@
 import { detectLanguage, type NoteLanguage } from '../../recordReview/detectLanguage';
+import { ALLOWED_PHRASES } from '../wordLists/allowedPhrases';
 import { DETERMINERS } from '../wordLists/grammar';
 import { classifyWord, isNounLikeName, type WordClass } from './classifyWord';
-import { foldInPlace, getPreviousWord, tokenize, type Token } from './tokenize';
+import { foldInPlace, getPreviousWord, matchPhrase, tokenize, type Token } from './tokenize';
 
 const MIN_CAPITALIZED_WORD_COUNT = 2;
+
+function collectAllowedPhraseTokens(words: Token[]): Set<Token> {
+  const phraseTokens = new Set<Token>();
+  for (const first of words) {
+    const last = matchPhrase(first, ALLOWED_PHRASES);
+    for (let token = first; last && token !== last.next; token = token.next) phraseTokens.add(token);
+  }
+  return phraseTokens;
+}
 
 /** The analysis of one text that all detectors share. */
 export class Note {
@@ -15,6 +25,7 @@ export class Note {
   /** False for dictated and all-capitals notes, where letter case says nothing about a word. */
   readonly isCased: boolean;
   private readonly classesByWord: Map<string, WordClass>;
+  private readonly allowedPhraseTokens: Set<Token>;
 
   /** `sourceNote` is the note that `text` was derived from. It only saves classifying the same words again. */
   constructor(
@@ -26,6 +37,7 @@ export class Note {
     this.words = this.tokens.filter((token) => token.type === 'word');
     this.language = detectLanguage(text);
     this.classesByWord = sourceNote?.language === this.language ? sourceNote.classesByWord : new Map();
+    this.allowedPhraseTokens = collectAllowedPhraseTokens(this.words);
     this.isCased = this.words.filter((word) => word.isCapitalized).length >= MIN_CAPITALIZED_WORD_COUNT;
   }
 
@@ -38,6 +50,7 @@ export class Note {
     if (!token.isCapitalized && !/^[a-z]/.test(token.folded)) return 'ordinary';
     const wordClass = this.classesByWord.get(token.folded) ?? classifyWord(token.folded, this.language);
     this.classesByWord.set(token.folded, wordClass);
+    if (wordClass !== 'function' && this.allowedPhraseTokens.has(token)) return 'allowed';
     const isNoun =
       wordClass === 'name' &&
       !token.isCapitalized &&

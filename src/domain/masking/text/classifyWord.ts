@@ -36,7 +36,7 @@ const MIN_STEM_LENGTH = 3;
 const MIN_TYPO_LENGTH = 6;
 const MAX_TYPO_LENGTH = 16;
 const JARGON_ENDING =
-  /(?:[^aeiou]ic|[nrtiu]al|ing|[^e]ed|ish|oid|[ae]n(?:t|ce|cy)|ate|ory|ble|[lsmgx]ias?|sis|[^aeilk]y|[a-z]{5}ian)$/;
+  /.{3}(?:[^aeiou]ic|[nrtiu]al|ing|[^e]ed|ish|oid|[ae]n(?:t|ce|cy)|ate|ory|ble|[lsmgx]ias?|sis|[^aeilk]y|[a-z]{5}ian)$/;
 const ROMANCE_BASE_ENDINGS = ['', 'o', 'a', 'e', 'ar', 'er', 'ir'];
 const ROMANCE_PREFIX = /^(?:auto|des|hiper|hipo|psico|neuro|sobre|anti|pre|re|in|im|ex)(?=.{5})/;
 
@@ -57,7 +57,7 @@ const VOCABULARIES: Record<NoteLanguage, Vocabulary> = {
     baseEndings: ROMANCE_BASE_ENDINGS,
     prefix: ROMANCE_PREFIX,
     derivation:
-      /.{3}(?:cao|coes|sao|soes|dades?|mente|mentos?|ismos?|istas?|encias?|ancias?|agem|ologi\w+|[ai]vel|veis|iv[oa]s?|tic[oa]s?|os[oa]s|ou|amos|aram|ais|izad[oa]|terapia|fobia|algia|mania|patia|emia|gramas?|olog[oa])$/,
+      /.{3}(?:cao|coes|sao|soes|dades?|mente|mentos?|ismos?|istas?|encias?|ancias?|agem|ologi\w+|[ai]vel|veis|iv[oa]s?|tic[oa]s?|os[oa]s|ou|amos|aram|ais|izad[oa]|terapia|fobia|algia|mania|patia|emia|gramas?|olog[oa]|..(?:ic[oa]s?|ad[oa]s?|entes?|ial))$/,
   },
   es: {
     words: SPANISH_WORDS,
@@ -68,7 +68,7 @@ const VOCABULARIES: Record<NoteLanguage, Vocabulary> = {
     baseEndings: ROMANCE_BASE_ENDINGS,
     prefix: ROMANCE_PREFIX,
     derivation:
-      /.{3}(?:[cs]ion(?:es)?|dad(?:es)?|mente|mi?entos?|ismos?|istas?|encias?|ancias?|aje|ologi\w+|[ai]bles?|iv[oa]s?|tic[oa]s?|os[oa]s|amos|aron|[aei]rse|izad[oa]|terapia|fobia|algia|mania|patia|emia|gram[ao]s?|olog[oa])$/,
+      /.{3}(?:[cs]ion(?:es)?|dad(?:es)?|mente|mi?entos?|ismos?|istas?|encias?|ancias?|aje|ologi\w+|[ai]bles?|iv[oa]s?|tic[oa]s?|os[oa]s|amos|aron|[aei]rse|izad[oa]|terapia|fobia|algia|mania|patia|emia|gram[ao]s?|olog[oa]|..(?:ic[oa]s?|ad[oa]s?|entes?|ial))$/,
   },
 };
 const LANGUAGES = ['en', 'pt', 'es'] as const;

@@ -10,10 +10,10 @@ chlorpromazine/thorazine/clorpromazina/amplictil citalopram/celexa/cipramil clob
 clomipramine/anafranil clonazepam/klonopin/rivotril clonidine/catapres/kapvay clorazepate/tranxilium/tranxene
 clozapine/clozaril/leponex codeine cyclobenzaprine/flexeril daridorexant/quviviq desipramine
 desvenlafaxine/pristiq/desve dexamfetamine/dexedrine/dextroamphetamine/dexamphetamine
-dexmethylphenidate/focalin diazepam/valium diphenhydramine/benadryl/difenhidramina
+dexmethylphenidate/focalin/azstarys diazepam/valium diphenhydramine/benadryl/difenhidramina
 disulfiram/antabuse/antabus/dissulfiram donepezil/aricept/donepezila/donepezilo doxepin/silenor
 doxylamine/unisom/dormidina/doxilamina duloxetine/cymbalta/velija/xeristar
-escitalopram/lexapro/cipralex/reconter/esertia esketamine/spravato estradiol eszopiclone/lunesta
+escitalopram/lexapro/cipralex/reconter/esertia/heipram esketamine/spravato estradiol eszopiclone/lunesta
 fentanyl/fentanilo/fentanil fluoxetine/prozac/daforin/adofen fluphenazine flurazepam fluvoxamine/luvox/faverin
 gabapentin/neurontin/gabapentina guanfacine/intuniv haloperidol/haldol hydrocodone/vicodin
 hydroxyzine/atarax/vistaril/hidroxizina/hixizine ibuprofen/advil/nurofen/ibuprofeno imipramine/tofranil
@@ -22,7 +22,7 @@ levomepromazine/neozine/sinogan levomilnacipran/fetzima levothyroxine/synthroid/
 lisdexamfetamine/vyvanse/elvanse/venvanse/lisdexanfetamina lisinopril lithium/litio/priadel/carbolitium/plenur
 lorazepam/ativan/orfidal/lorax lormetazepam/noctamid losartan/losartana lumateperone/caplyta lurasidone/latuda
 melatonin/circadin/melatonina memantine/namenda metformin/metformina/glifage methadone/metadona
-methylphenidate/ritalin/ritalina/concerta/medikinet/rubifen/metilfenidato/equasym midazolam/dormonid
+methylphenidate/ritalin/ritalina/concerta/medikinet/rubifen/metilfenidato/equasym/jornay midazolam/dormonid
 mirtazapine/remeron/rexer moclobemide modafinil/provigil/modafinilo morphine/morfina naloxone/narcan
 naltrexone/vivitrol/revia naproxen/naproxeno nitrazepam nortriptyline/pamelor olanzapine/zyprexa
 omeprazole/prilosec oxazepam oxcarbazepine/trileptal oxycodone/oxycontin/percocet/oxicodona
@@ -30,12 +30,12 @@ paliperidone/invega/xeplion paracetamol/acetaminophen/tylenol paroxetine/paxil/s
 phenelzine/nardil pramipexole prazosin/minipress/prazosina prednisone/prednisolone
 pregabalin/lyrica/pregabalina promethazine/phenergan/prometazina/fenergan propranolol/inderal/sumial
 quetiapine/seroquel/quetros ramelteon/rozerem reboxetine risperidone/risperdal rivastigmine/exelon
-selegiline/emsam semaglutide/ozempic/wegovy sertraline/zoloft/lustral/tolrest/besitran sulpiride/dogmatil
+selegiline/emsam semaglutide/rybelsus/ozempic/wegovy sertraline/zoloft/lustral/tolrest/besitran sulpiride/dogmatil
 sumatriptan/imitrex suvorexant/belsomra temazepam/restoril testosterone tirzepatide/mounjaro
 topiramate/topamax tramadol tranylcypromine/parnate trazodone/desyrel/donaren/deprax triazolam/halcion
 valproate/depakote/depakene/depakine/epilim/divalproex/divalproato varenicline/chantix/champix
 venlafaxine/effexor/efexor/venlift/vandral vilazodone/viibryd viloxazine/qelbree
-vortioxetine/trintellix/brintellix zaleplon ziprasidone/geodon zolpidem/ambien/stilnox
+vortioxetine/trintellix/brintellix zaleplon ziprasidone/geodon zolpidem/ambien/stilnox/patz
 zopiclone/imovane/zimovane zuclopenthixol/clopixol apixaban/eliquis rivaroxaban/xarelto
 warfarin/coumadin/marevan/sintrom atorvastatin/lipitor rosuvastatin/crestor amlodipine/norvasc/anlodipino
 salbutamol/albuterol/ventolin/aerolin montelukast/singulair adalimumab/humira methotrexate/metotrexato
@@ -46,4 +46,12 @@ xanomeline/cobenfy loflazepate/victan mexazolam/sedoxil cloxazolam/olcadil cloti
 ketazolam/sedotime tianeptine/stablon mianserin biperiden/akineton/biperideno benztropine/cogentin phentermine
 sibutramine liraglutide/saxenda progesterone levodopa/sinemet/prolopa phenobarbital/gardenal
 phenytoin/dilantin/fenitoina valerian/valeriana insulin/insulina/novorapid/lantus/humalog
+furosemide/lasix/furosemida tamsulosin/flomax famotidine/pepcid esomeprazole/nexium pantoprazole/protonix
+metoprolol/lopressor/toprol clopidogrel/plavix empagliflozin/jardiance dapagliflozin/farxiga/forxiga
+sitagliptin/januvia dulaglutide/trulicity drospirenone/yaz etonogestrel/nexplanon/implanon
+levonorgestrel/mirena/kyleena iloperidone/fanapt pimavanserin/nuplazid valbenazine/ingrezza
+deutetrabenazine/austedo galantamine/razadyne/reminyl lacosamide/vimpat rizatriptan/maxalt
+rimegepant/nurtec erenumab/aimovig fluticasone/flonase/flovent budesonide/symbicort loratadine/claritin
+celecoxib/celebrex diclofenac/voltaren/cataflam dexketoprofen/enantyum orphenadrine/dorflex
+tizanidine/zanaflex hydroxychloroquine/plaquenil emtricitabine/truvada/descovy nicotine/nicorette/niquitin
 `;

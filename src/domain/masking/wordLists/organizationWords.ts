@@ -10,7 +10,7 @@ export const ORGANIZATION_PREFIXES = new WordList(`
   prefeitura ayuntamiento laboratorio distribuidora editora editorial oficina posto club clube mineradora
   usina frigorifico imobiliaria inmobiliaria seguradora seguros industria industrias auto drogaria loterica
   lanchonete cafeteria peluqueria ferreteria maquila maquiladora planta almacenes confecciones viacao prepa
-  preparatoria secundaria cursinho`);
+  preparatoria secundaria cursinho minera aseguradora concessionaria concesionario sanatorio`);
 
 /** Words that end the name of an organization. */
 export const ORGANIZATION_SUFFIXES = new WordList(`
@@ -41,7 +41,16 @@ export const EMPLOYER_CUES = new WordList(`
   trabajo_en trabajando_en trabajar_en practicas_en estudia_en empleo_en contrato_en entrevista_en
   drives_for practica_en trabaja_en_la trabaja_en_el sacaron_de corrieron_de echaron_de botaron_de baja_en
   servico_na servico_no turno_na turno_no turno_en plantao_no plantao_na renuncio_a dropped_out_of labura_en
-  faltou_na`);
+  faltou_na faculdade_na embora_da embora_do estudia_en_la estudia_en_el`);
+
+/** With a preposition, these introduce an employer: "driver for", "caixa do". */
+export const OCCUPATIONS = new WordList(`
+  accountant analyst assistant barista cashier chef clerk cook designer developer driver engineer guard intern
+  mechanic nurse paralegal pilot receptionist server technician waiter waitress analista atendente auxiliar
+  caixa contador contadora enfermeira enfermeiro engenheira engenheiro estagiaria estagiario funcionaria
+  funcionario motorista operador operadora porteiro professor professora recepcionista servidor servidora
+  vendedor vendedora vigilante cajera cajero camarera camarero chofer conductor dependienta empleada empleado
+  enfermera enfermero ingeniera ingeniero maestra maestro operaria operario profesor profesora repartidor`);
 
 /** Words that describe a workplace or a school without naming it. */
 export const GENERIC_WORDS = new WordList(`
