@@ -51,6 +51,24 @@ test('AI sheet', async ({ preview }) => {
   await captureState(preview, 'ai-sheet-failed');
 });
 
+test('AI sheet with long content', async ({ preview }) => {
+  await preview.openApp();
+  await configureAi(preview);
+  await writeSessionNotes(
+    preview,
+    'Lena gave me a.very.long.address.for.her.sister@subdomain.example.org. ' +
+      'She now works at Northfield Community Learning Trust.',
+  );
+  await preview.pressButton('Structure with AI');
+  await preview.getControl('button', 'Undo [organization 1]').scrollIntoViewIfNeeded();
+  await captureState(preview, 'ai-sheet-hidden');
+  await preview.pressButton('Edit text');
+  await preview.fillField('Text to send', 'Lena slept badly all week.');
+  await captureState(preview, 'ai-sheet-editing');
+  await sendText(preview);
+  await captureState(preview, 'ai-sheet-name-typed');
+});
+
 test('AI result', async ({ preview }) => {
   await preview.openApp();
   await configureAi(preview);

@@ -32,8 +32,10 @@ function ProviderField({ form }: { form: ConnectionForm }): ReactNode {
 
   function selectProvider(provider: AiProvider): void {
     if (provider === field.value) return;
-    field.onChange(provider);
     const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
+    // A key that was typed for one provider must not follow the form to another.
+    if (field.value !== null) form.setValue('apiKey', '', options);
+    field.onChange(provider);
     form.setValue('baseUrl', PROVIDER_DEFAULTS[provider].baseUrl, options);
     form.setValue('model', PROVIDER_DEFAULTS[provider].model, options);
   }

@@ -64,6 +64,16 @@ it('clears the key when the host changes', async () => {
   expect(await services.secureStore.getItem('aiKey')).toBeNull();
 });
 
+it('clears a typed key when the provider changes', async () => {
+  await renderAppWithAi();
+  await openAiSettings();
+  await fillField('AI key', 'typed-key');
+
+  await pressControl('radio', 'Google Gemini');
+
+  expect(screen.getByLabelText('AI key')).toHaveDisplayValue('');
+});
+
 it('keeps the key when only the path changes', async () => {
   const { services } = await renderAppWithAi();
   await openAiSettings();

@@ -17,7 +17,7 @@ export function AiSettingsRow(): ReactNode {
   const { endpoint, keyStatus } = useAiSetup();
   return (
     <ListRow
-      leading={<IconTile glyph={Sparkles} />}
+      leading={<IconTile glyph={Sparkles} tone="violet" />}
       title="AI structuring"
       value={endpoint ? KEY_STATUS_LABELS[keyStatus] : 'Not set up'}
       onPress={() => navigation.navigate('AiSettings')}

@@ -15,6 +15,7 @@ import {
 } from '../../../test/aiActions';
 import { addPatient } from '../../../test/builders';
 import { renderApp } from '../../../test/renderApp';
+import * as flags from './flags';
 
 async function renderResult(subjectiveText: string) {
   const app = await renderAppWithAi();
@@ -61,6 +62,18 @@ describe('a result', () => {
     await fillField('Subjective', 'Had panic episodes.');
 
     expect(screen.queryByText(/is not in your notes/)).toBeNull();
+  });
+
+  it('checks no section on a keystroke', async () => {
+    const findFlagsSpy = jest.spyOn(flags, 'findFlags');
+    await renderResult('Had 3 panic episodes.');
+    await pressButton('Edit Subjective');
+    const callCount = findFlagsSpy.mock.calls.length;
+
+    await fillField('Subjective', 'Had 3 panic episodes at work.');
+
+    expect(callCount).toBeGreaterThan(0);
+    expect(findFlagsSpy).toHaveBeenCalledTimes(callCount);
   });
 
   it('checks edited text again on blur', async () => {

@@ -13,6 +13,7 @@ import {
   waitForResult,
 } from '../../../../test/aiActions';
 import { restartApp } from '../../../../test/renderApp';
+import * as masking from '../../../domain/masking/maskIdentifiers';
 
 const EDITED_TEXT = '[patient] slept badly all week.';
 
@@ -69,6 +70,17 @@ describe('review', () => {
     expect(screen.queryByRole('button', { name: 'Undo [patient]' })).toBeNull();
   });
 
+  it('lists hidden items beyond the twelfth on request', async () => {
+    const notes = Array.from({ length: 13 }, (_, index) => `Seen March ${index + 1}.`).join(' ');
+    await renderAppWithAi({ notes });
+    await openAiSheet();
+    expect(screen.queryByText('March 13')).toBeNull();
+
+    await pressButton('Show all 13');
+
+    expect(screen.getByText('March 13')).toBeOnTheScreen();
+  });
+
   it('masks a candidate with one press', async () => {
     await renderAppWithAi();
     await openAiSheet();
@@ -104,6 +116,17 @@ describe('review', () => {
 
     expect(screen.getByText(expectedReason)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+
+  it('masks the notes once, however the text is edited', async () => {
+    const maskSpy = jest.spyOn(masking, 'maskIdentifiers');
+    await renderAppWithAi();
+    await openAiSheet();
+
+    await editText(EDITED_TEXT);
+    await pressButton('Finish editing');
+
+    expect(maskSpy).toHaveBeenCalledTimes(1);
   });
 
   it('disables Send without a key', async () => {
@@ -177,6 +200,20 @@ describe('sending', () => {
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
     expect(screen.getByText(EDITED_TEXT)).toBeOnTheScreen();
+  });
+
+  it('drops "Key invalid" after a new key is saved', async () => {
+    const { services } = await renderAppWithAi();
+    services.structuring.failure = 'keyInvalid';
+    await openAiSheet();
+    await sendText();
+
+    await pressButton(/^Key invalid/);
+    await fillField('AI key', 'new-key');
+    await pressButton('Save');
+
+    expect(await screen.findByText(MASKED_NOTES)).toBeOnTheScreen();
+    expect(screen.queryByText('Key invalid')).toBeNull();
   });
 
   it('aborts the request on cancel and ignores its late reply', async () => {

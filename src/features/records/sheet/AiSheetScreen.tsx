@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { saveDraft } from '../../../database/drafts';
 import { TEMPLATE_LABELS, type RecordTemplate } from '../../../domain/clinicalRecord';
@@ -19,8 +20,14 @@ interface SheetResult {
   isStored: boolean;
 }
 
+interface AiSheetProps {
+  source: SheetSource;
+  reloadSource: () => Promise<unknown>;
+}
+
 /** The steps share one screen, so that discarding a result returns to the edited text. */
-function AiSheet({ source }: { source: SheetSource }): ReactNode {
+function AiSheet({ source, reloadSource }: AiSheetProps): ReactNode {
+  const navigation = useNavigation();
   const dialogs = useDialogs();
   const showToast = useToast();
   const setup = useAiSetup();
@@ -56,7 +63,15 @@ function AiSheet({ source }: { source: SheetSource }): ReactNode {
 
   async function returnToReview(): Promise<void> {
     await sheetForm.reinstateDraft();
+    // A write does not wait for its reload, and `source.draft` would still offer the discarded record.
+    await reloadSource();
     setResult(null);
+  }
+
+  function openSettings(): void {
+    // A failure such as "Key invalid" would still show after its cause was corrected.
+    resetRequest();
+    navigation.navigate('AiSettings');
   }
 
   if (result) {
@@ -81,6 +96,7 @@ function AiSheet({ source }: { source: SheetSource }): ReactNode {
       failure={state.status === 'failed' ? state.failure : null}
       onTemplateChange={setTemplate}
       onOpenUnfinishedRecord={draft && (() => setResult({ values: draft, isStored: true }))}
+      onOpenSettings={openSettings}
       onSend={sendText}
     />
   );
@@ -92,5 +108,5 @@ export function AiSheetScreen({ navigation, route }: ScreenProps<'AiSheet'>): Re
   );
   // A failed reload keeps `data`, and with it the form and its text.
   if (!query.data) return <QueryFallbackScreen query={query} onBack={navigation.goBack} />;
-  return <AiSheet source={query.data} />;
+  return <AiSheet source={query.data} reloadSource={query.refetch} />;
 }

@@ -1,5 +1,5 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { maskCandidate, undoReplacement } from '../../../domain/masking/editMasking';
@@ -13,6 +13,9 @@ import { Row } from '../../../ui/Layout';
 import { ListRow } from '../../../ui/ListRow';
 import { SPACING } from '../../../ui/theme/tokens';
 import type { SheetForm } from './sheetForm';
+
+// A long note can hide well over a hundred items, whose rows would delay the opening of the sheet.
+const INITIAL_ITEM_COUNT = 12;
 
 /** Lists each placeholder that is still in the text, with every spelling that it replaced. */
 function listHiddenItems({
@@ -36,9 +39,11 @@ export function MaskingLists({ sheetForm: { form, updateMasking } }: { sheetForm
     control: form.control,
     name: ['maskedText', 'replacements', 'candidates'],
   });
+  const [isExpanded, setIsExpanded] = useState(false);
   const masking = { maskedText, replacements, candidates };
   const remainingCandidates = candidates.filter(({ text }) => maskedText.includes(text));
   const hiddenItems = listHiddenItems(masking);
+  const visibleItems = isExpanded ? hiddenItems : hiddenItems.slice(0, INITIAL_ITEM_COUNT);
   return (
     <>
       {remainingCandidates.length > 0 && (
@@ -62,7 +67,7 @@ export function MaskingLists({ sheetForm: { form, updateMasking } }: { sheetForm
         <>
           <SectionTitle>Hidden for you</SectionTitle>
           <CardGroup>
-            {hiddenItems.map(({ placeholder, title }) => (
+            {visibleItems.map(({ placeholder, title }) => (
               <ListRow
                 key={placeholder}
                 title={title}
@@ -82,6 +87,13 @@ export function MaskingLists({ sheetForm: { form, updateMasking } }: { sheetForm
               />
             ))}
           </CardGroup>
+          {visibleItems.length < hiddenItems.length && (
+            <Button
+              label={`Show all ${hiddenItems.length}`}
+              variant="plain"
+              onPress={() => setIsExpanded(true)}
+            />
+          )}
         </>
       )}
     </>

@@ -35,12 +35,21 @@ interface ReviewStepProps {
   onTemplateChange: (template: RecordTemplate) => void;
   /** Null when the session has no unaccepted record. */
   onOpenUnfinishedRecord: (() => void) | null;
+  onOpenSettings: () => void;
   onSend: (reviewedText: string) => Promise<void>;
 }
 
-export function ReviewStep(props: ReviewStepProps): ReactNode {
-  const { patient, sheetForm, setup, template, failure, onTemplateChange, onOpenUnfinishedRecord, onSend } =
-    props;
+export function ReviewStep({
+  patient,
+  sheetForm,
+  setup,
+  template,
+  failure,
+  onTemplateChange,
+  onOpenUnfinishedRecord,
+  onOpenSettings,
+  onSend,
+}: ReviewStepProps): ReactNode {
   const { form, writer, updateMasking } = sheetForm;
   const navigation = useNavigation();
   const dialogs = useDialogs();
@@ -60,20 +69,19 @@ export function ReviewStep(props: ReviewStepProps): ReactNode {
     });
   });
 
-  const openSettings = (): void => navigation.navigate('AiSettings');
   // Above the keyboard of a small phone, the whole footer would leave no room for the text.
   const footer =
     isEditing && isKeyboardVisible ? (
       <Button label="Done" variant="secondary" isCompact onPress={() => setIsEditing(false)} />
     ) : (
-      <SendFooter sheetForm={sheetForm} setup={setup} onSend={sendText} onOpenSettings={openSettings} />
+      <SendFooter sheetForm={sheetForm} setup={setup} onSend={sendText} onOpenSettings={onOpenSettings} />
     );
   return (
     <ScrollScreen
       header={<Header title="Structure with AI" backLabel="Cancel" onBack={navigation.goBack} />}
       footer={footer}
     >
-      {failure && <RequestFailureCard failure={failure} onOpenSettings={openSettings} />}
+      {failure && <RequestFailureCard failure={failure} onOpenSettings={onOpenSettings} />}
       {onOpenUnfinishedRecord && (
         <Banner
           tone="info"
