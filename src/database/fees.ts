@@ -1,6 +1,7 @@
 import { sql, type SqlBool } from 'kysely';
 import type { Session } from '../domain/session';
-import { toSqlBoolean, type Database } from './Database';
+import { runInTransaction, toSqlBoolean, type Database } from './Database';
+import { removeSessionDraftField } from './sessionDrafts';
 
 // The literals match the partial index `sessions_unpaid`. The unary plus keeps SQLite from using the status index.
 const SESSION_IS_UNPAID = sql<SqlBool>`(
@@ -62,15 +63,18 @@ export function listUnpaidSessions(
     .execute();
 }
 
-export async function setSessionsPaid(
+export function setSessionsPaid(
   database: Database,
   sessionIds: readonly string[],
   isPaid: boolean,
   now: number,
 ): Promise<void> {
-  await database
-    .updateTable('sessions')
-    .set({ isPaid: toSqlBoolean(isPaid), updatedAt: now })
-    .where('id', 'in', sessionIds)
-    .execute();
+  return runInTransaction(database, async (transaction) => {
+    await transaction
+      .updateTable('sessions')
+      .set({ isPaid: toSqlBoolean(isPaid), updatedAt: now })
+      .where('id', 'in', sessionIds)
+      .execute();
+    await removeSessionDraftField(transaction, sessionIds, 'isPaid');
+  });
 }

@@ -4,6 +4,7 @@ import { runInTransaction, toSqlBoolean, type Database, type SessionRow } from '
 import { runDeletion } from './maintenance';
 import { getPatient } from './patients';
 import { replaceSearchEntry } from './searchEntries';
+import { removeSessionDraftField } from './sessionDrafts';
 
 const TAG_HISTORY_SESSION_COUNT = 300;
 
@@ -81,6 +82,7 @@ export function setSessionStatus(
       .set({ status, feeCents, isPaid: toSqlBoolean(isPaid), updatedAt: now })
       .where('id', '=', sessionId)
       .execute();
+    await removeSessionDraftField(transaction, [sessionId], 'status');
   });
 }
 
@@ -120,16 +122,19 @@ export async function listFutureScheduledSessionIds(
 }
 
 /** For scheduled sessions, whose fee the fee rule leaves as it is. */
-export async function cancelSessions(
+export function cancelSessions(
   database: Database,
   sessionIds: readonly string[],
   now: number,
 ): Promise<void> {
-  await database
-    .updateTable('sessions')
-    .set({ status: 'cancelled', updatedAt: now })
-    .where('id', 'in', sessionIds)
-    .execute();
+  return runInTransaction(database, async (transaction) => {
+    await transaction
+      .updateTable('sessions')
+      .set({ status: 'cancelled', updatedAt: now })
+      .where('id', 'in', sessionIds)
+      .execute();
+    await removeSessionDraftField(transaction, sessionIds, 'status');
+  });
 }
 
 export async function countSessionRecords(database: Database, sessionId: string): Promise<number> {
@@ -145,10 +150,6 @@ export function deleteSessions(database: Database, sessionIds: readonly string[]
   return runDeletion(database, (transaction) =>
     transaction.deleteFrom('sessions').where('id', 'in', sessionIds).execute(),
   );
-}
-
-export function deleteSession(database: Database, sessionId: string): Promise<void> {
-  return deleteSessions(database, [sessionId]);
 }
 
 /** Returns the tags of recent sessions, the most recently used first. */

@@ -4,7 +4,7 @@ import { addCalendarSession, seedCalendarSettings, TUESDAY_AT_15 } from '../../.
 import { createTestServices, openTestDatabase } from '../../../test/createTestServices';
 import { runInTransaction } from '../../database/Database';
 import { deletePatient, savePatient } from '../../database/patients';
-import { deleteSession, findSession, saveSession, setSessionStatus } from '../../database/sessions';
+import { deleteSessions, findSession, saveSession, setSessionStatus } from '../../database/sessions';
 import { updateSettings } from '../../database/settings';
 import type { SessionFields } from '../../domain/session';
 import { CalendarError } from '../../services/CalendarService';
@@ -211,7 +211,7 @@ describe('removing events', () => {
   const sessionChanges: [string, (context: Context) => Promise<void>][] = [
     ['the session is cancelled', ({ editSession }) => editSession({ status: 'cancelled' })],
     ['the switch is turned off', ({ editSession }) => editSession({ isCalendarEnabled: false })],
-    ['the session is deleted', ({ database, sessionId }) => deleteSession(database, sessionId)],
+    ['the session is deleted', ({ database, sessionId }) => deleteSessions(database, [sessionId])],
     ['the patient is deleted', ({ database, patientId }) => deletePatient(database, patientId)],
   ];
 
@@ -245,7 +245,7 @@ describe('removing events', () => {
   it('removes the event of a session that is deleted while the event is created', async () => {
     const { calendar, database, reconciler, sessionId, interceptNextCreation } = await setUpSync();
     interceptNextCreation(async () => {
-      await deleteSession(database, sessionId);
+      await deleteSessions(database, [sessionId]);
       void reconciler.syncChanges();
     });
 
@@ -428,7 +428,7 @@ describe('removeAllCalendarEvents', () => {
 
   it('removes the event of a deleted session', async () => {
     const { calendar, database, sessionId } = await setUpSyncedSession();
-    await deleteSession(database, sessionId);
+    await deleteSessions(database, [sessionId]);
 
     await removeAllCalendarEvents(database, calendar);
 

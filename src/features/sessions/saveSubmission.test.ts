@@ -121,7 +121,7 @@ describe('a change to an occurrence', () => {
 
   it('keeps the calendar event of a moved session', async () => {
     const ids = await addSeries(database, patientId);
-    const event = { calendarEventId: 'event-1', calendarEventState: 'state' };
+    const event = { calendarEventId: 'event-1', calendarEventState: JSON.stringify({ patientId }) };
     await database.updateTable('sessions').set(event).execute();
 
     await editSession(database, ids[1], {
