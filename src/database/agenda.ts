@@ -1,3 +1,4 @@
+import { endOfDay } from 'date-fns/endOfDay';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 import { sql, type RawBuilder } from 'kysely';
@@ -62,6 +63,22 @@ export function listAgendaSessions(database: Database, range: TimeRange): Promis
     database,
     sql`WHERE startsAt >= ${range.startsAt} AND startsAt < ${range.endsAt} ORDER BY startsAt`,
   );
+}
+
+/** Finds the patient's first session of today that is still scheduled or needs a note. */
+export async function findOpenSessionOfToday(
+  database: Database,
+  patientId: string,
+  now: number,
+): Promise<AgendaSession | null> {
+  const [session = null] = await selectSessions(
+    database,
+    sql`WHERE sessions.patientId = ${patientId}
+      AND startsAt BETWEEN ${startOfDay(now).getTime()} AND ${endOfDay(now).getTime()}
+      AND (sessions.status = 'scheduled' OR ${SESSION_NEEDS_NOTE})
+      ORDER BY startsAt LIMIT 1`,
+  );
+  return session;
 }
 
 /** Returns the newest `limit` done sessions that have no notes and no record. */

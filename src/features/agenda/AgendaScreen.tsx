@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useRef, type ReactNode } from 'react';
@@ -20,6 +19,7 @@ import { QueryFallback } from '../../ui/QueryFallback';
 import { Screen } from '../../ui/Screen';
 import { useLock } from '../lock/LockContext';
 import { usePatientPicker } from '../patients/usePatientPicker';
+import { useBeginSession } from '../sessions/useBeginSession';
 import { useDatabaseQuery } from '../storage/useDatabaseQuery';
 import { buildAgendaItems, type AgendaItem } from './agendaItems';
 import { SessionList } from './SessionList';
@@ -74,7 +74,7 @@ function AgendaList({ agenda: { date, sessions, overview }, now, onAddSession }:
 }
 
 export function AgendaScreen(): ReactNode {
-  const navigation = useNavigation();
+  const beginSession = useBeginSession();
   const pickPatient = usePatientPicker();
   const { isLocked } = useLock();
   const now = useCurrentTime();
@@ -104,7 +104,7 @@ export function AgendaScreen(): ReactNode {
       selectedDate === today
         ? undefined
         : suggestSessionStart(selectedDate, bookedSessionsByDate.get(selectedDate) ?? []);
-    navigation.navigate('SessionEditor', { patientId: patient.id, startsAt });
+    await beginSession(patient.id, startsAt);
   }
 
   return (
