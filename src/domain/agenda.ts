@@ -10,13 +10,11 @@ import {
   type DateRange,
 } from './calendarDate';
 import type { Formatter, LocalePreferences } from './formatter';
-import { getSessionEnd, type SessionFields } from './session';
+import { getSessionEnd, type TimeSlot } from './session';
 
 export const DAYS_PER_WEEK = 7;
 const FIRST_SESSION_HOUR = 9;
 const MINUTES_PER_HOUR = 60;
-
-type SessionTime = Pick<SessionFields, 'startsAt' | 'durationMin'>;
 
 /** The week before `selectedDate` and the week from it, which together contain its calendar week. */
 export function getAgendaRange(selectedDate: CalendarDate): DateRange {
@@ -47,7 +45,7 @@ export function groupByDate<Item extends { startsAt: number }>(
 }
 
 /** Returns the first full hour after the day's last session, or 09:00 if that day has none or no hour left. */
-export function suggestSessionStart(date: CalendarDate, daySessions: readonly SessionTime[]): number {
+export function suggestSessionStart(date: CalendarDate, daySessions: readonly TimeSlot[]): number {
   const defaultStartsAt = parseCalendarDate(date).setHours(FIRST_SESSION_HOUR);
   if (daySessions.length === 0) return defaultStartsAt;
   const nextHour = roundToNearestHours(Math.max(...daySessions.map(getSessionEnd)), {
@@ -67,7 +65,7 @@ export function formatDayHeading(date: CalendarDate, now: number, formatter: For
 }
 
 /** Returns "Now · 20 min left", "Up next · in 25 min" or "Up next · tomorrow". */
-export function formatUpNextLabel(session: SessionTime, now: number, formatter: Formatter): string {
+export function formatUpNextLabel(session: TimeSlot, now: number, formatter: Formatter): string {
   const countMinutesUntil = (instant: number): number => Math.ceil((instant - now) / MINUTE_MS);
   if (session.startsAt <= now) return `Now · ${countMinutesUntil(getSessionEnd(session))} min left`;
   const minuteCount = countMinutesUntil(session.startsAt);
@@ -76,6 +74,6 @@ export function formatUpNextLabel(session: SessionTime, now: number, formatter: 
     : `Up next · ${formatter.formatRelativeDate(session.startsAt, now)}`;
 }
 
-export function formatSessionTimes(session: SessionTime, formatter: Formatter): string {
+export function formatSessionTimes(session: TimeSlot, formatter: Formatter): string {
   return `${formatter.formatTime(session.startsAt)}–${formatter.formatTime(getSessionEnd(session))}`;
 }

@@ -1,6 +1,7 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import {
   enterPasscode,
+  fillField,
   lockApp,
   openTab,
   pickDate,
@@ -8,8 +9,10 @@ import {
   pressControl,
   simulateBackground,
 } from '../../../test/actions';
+import { beginManualRecord } from '../../../test/aiActions';
 import { addPatient, addRecord, addSession, parseLocalTime } from '../../../test/builders';
 import { renderApp } from '../../../test/renderApp';
+import { listStatuses } from '../../../test/seriesBuilders';
 import { findSession } from '../../database/sessions';
 import type { SessionFields } from '../../domain/session';
 
@@ -134,6 +137,19 @@ describe('attendance', () => {
     expect(await screen.findByText('All caught up')).toBeOnTheScreen();
   });
 
+  it('ignores a second tap on the row that takes the first one’s position', async () => {
+    const { database } = await renderAgenda(
+      ['2027-01-05T10:00', '2027-01-05T11:00'].map((time) => buildStart(time, { status: 'scheduled' })),
+    );
+    await pressButton('2 earlier sessions: done or missed?');
+    await userEvent.press((await screen.findAllByRole('button', { name: /^Done:/ }))[0]);
+    await screen.findByText('Marked as done');
+
+    await pressButton(/^Done:/);
+
+    expect(await listStatuses(database)).toEqual(['scheduled', 'done']);
+  });
+
   it('reports a full disk', async () => {
     const { services } = await renderAgenda([ELAPSED_TODAY]);
     services.sqliteFaults.isDiskFull = true;
@@ -151,6 +167,19 @@ describe('notes', () => {
     await user.press(await screen.findByTestId('agenda-session'));
 
     expect(await screen.findByLabelText('Notes')).toHaveProp('autoFocus', true);
+  });
+
+  it('does not put the cursor in the note again after a record is saved', async () => {
+    const { user } = await renderAgenda([buildStart('2027-03-15T10:00')]);
+    await user.press(await screen.findByTestId('agenda-session'));
+    await fillField('Notes', 'Slept well.');
+    await beginManualRecord('SOAP');
+    await fillField('Subjective', 'Sleeps better.');
+
+    await pressButton('Save record');
+    await screen.findByText('Record saved');
+
+    expect(await screen.findByLabelText('Notes')).toHaveProp('autoFocus', false);
   });
 
   it('lists a done session without notes from an earlier month', async () => {

@@ -3,34 +3,17 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { AgendaSession } from '../../database/agenda';
-import { setSessionStatus } from '../../database/sessions';
-import type { SessionStatus } from '../../domain/session';
-import { useServices } from '../../services/ServicesContext';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Layout';
-import { useToast } from '../../ui/overlay/ToastProvider';
 import { SPACING } from '../../ui/theme/tokens';
-import { useSingleFlight } from '../../ui/useSingleFlight';
-import { useWrite } from '../storage/useWrite';
+import type { MarkAttendance } from './useMarkAttendance';
 
-export function AttendanceButtons({ session }: { session: AgendaSession }): ReactNode {
-  const { display } = useServices();
-  const executeWrite = useWrite();
-  const showToast = useToast();
+interface AttendanceButtonsProps {
+  session: AgendaSession;
+  onMark: MarkAttendance;
+}
 
-  function saveStatus(status: SessionStatus): Promise<boolean> {
-    return executeWrite((database, now) => setSessionStatus(database, session.id, status, now));
-  }
-
-  const [markAttendance] = useSingleFlight(async (status: 'done' | 'missed') => {
-    if (!(await saveStatus(status))) return;
-    display.playSuccessHaptic();
-    showToast({
-      message: `Marked as ${status}`,
-      action: { label: 'Undo', onPress: () => void saveStatus('scheduled') },
-    });
-  });
-
+export function AttendanceButtons({ session, onMark }: AttendanceButtonsProps): ReactNode {
   return (
     <Row style={styles.row}>
       <Button
@@ -39,7 +22,7 @@ export function AttendanceButtons({ session }: { session: AgendaSession }): Reac
         icon={Check}
         variant="secondary"
         isCompact
-        onPress={() => markAttendance('done')}
+        onPress={() => onMark(session.id, 'done')}
         style={styles.button}
       />
       <Button
@@ -48,7 +31,7 @@ export function AttendanceButtons({ session }: { session: AgendaSession }): Reac
         icon={X}
         variant="neutral"
         isCompact
-        onPress={() => markAttendance('missed')}
+        onPress={() => onMark(session.id, 'missed')}
         style={styles.button}
       />
     </Row>

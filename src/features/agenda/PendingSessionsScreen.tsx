@@ -16,6 +16,7 @@ import { QueryFallback } from '../../ui/QueryFallback';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/tokens';
+import { useLock } from '../lock/LockContext';
 import { useDatabaseQuery } from '../storage/useDatabaseQuery';
 import { buildSessionItems } from './agendaItems';
 import { SessionList } from './SessionList';
@@ -32,12 +33,14 @@ interface PendingSessionsProps {
 function PendingSessionsScreen(props: PendingSessionsProps): ReactNode {
   const { title, introduction, emptyMessage, listSessions } = props;
   const navigation = useNavigation();
+  const { isLocked } = useLock();
   const now = useCurrentTime();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const query = useDatabaseQuery(
     ['pendingSessions', title, limit, now],
     (database) => listSessions(database, limit, now),
-    { keepsPreviousData: true },
+    // The key changes every minute, which must not read patient data while the app is locked.
+    { keepsPreviousData: true, enabled: !isLocked },
   );
 
   function renderContent(): ReactNode {

@@ -9,8 +9,15 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/tokens';
 import type { AgendaItem } from './agendaItems';
 import { SessionRow } from './SessionRow';
+import { useMarkAttendance, type MarkAttendance } from './useMarkAttendance';
 
-function ItemView({ item, now }: { item: AgendaItem; now: number }): ReactNode {
+interface ItemViewProps {
+  item: AgendaItem;
+  now: number;
+  onMarkAttendance: MarkAttendance;
+}
+
+function ItemView({ item, now, onMarkAttendance }: ItemViewProps): ReactNode {
   const formatter = useFormatter();
   switch (item.kind) {
     case 'dayHeading':
@@ -22,7 +29,7 @@ function ItemView({ item, now }: { item: AgendaItem; now: number }): ReactNode {
     case 'session':
       return (
         <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
-          <SessionRow session={item.session} now={now} />
+          <SessionRow session={item.session} now={now} onMarkAttendance={onMarkAttendance} />
         </CardSegment>
       );
     case 'emptyDay':
@@ -50,12 +57,13 @@ interface SessionListProps extends Pick<
 }
 
 export function SessionList({ items, now, ...listProps }: SessionListProps): ReactNode {
+  const markAttendance = useMarkAttendance();
   return (
     <List
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.kind}
-      renderItem={({ item }) => <ItemView item={item} now={now} />}
+      renderItem={({ item }) => <ItemView item={item} now={now} onMarkAttendance={markAttendance} />}
       {...listProps}
     />
   );

@@ -13,6 +13,7 @@ import { RADIUS, SPACING } from '../../ui/theme/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { SESSION_STATUS_TONES, SessionStatusBadge } from '../sessions/SessionStatusBadge';
 import { AttendanceButtons } from './AttendanceButtons';
+import type { MarkAttendance } from './useMarkAttendance';
 import { useOpenSession } from './useOpenSession';
 
 const MAX_TIME_SCALE = 1.4;
@@ -29,7 +30,13 @@ function getReminder({ hasDraft, needsNote }: AgendaSession): string | null {
   return needsNote ? 'Note due' : null;
 }
 
-export function SessionRow({ session, now }: { session: AgendaSession; now: number }): ReactNode {
+interface SessionRowProps {
+  session: AgendaSession;
+  now: number;
+  onMarkAttendance: MarkAttendance;
+}
+
+export function SessionRow({ session, now, onMarkAttendance }: SessionRowProps): ReactNode {
   const { colors, fontScale, isLargeText } = useTheme();
   const formatter = useFormatter();
   const openSession = useOpenSession();
@@ -68,7 +75,7 @@ export function SessionRow({ session, now }: { session: AgendaSession; now: numb
         </Column>
         {isBadgeInline && badge}
       </Touchable>
-      {isAttendanceDue(session, now) && <AttendanceButtons session={session} />}
+      {isAttendanceDue(session, now) && <AttendanceButtons session={session} onMark={onMarkAttendance} />}
     </>
   );
 }

@@ -99,6 +99,8 @@ export function SessionFeeCard({ form, patientFeeCents, session }: SessionFeeCar
             hint="Leave it empty to charge nothing."
             inputMode="decimal"
             autoFocus
+            // A field that an error opened must stay once the first keystroke clears that error.
+            onFocus={() => setIsEditingAmount(true)}
             trailing={<Text color="textSecondary">{currencyCode}</Text>}
           />
         </View>

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   fillField,
   openNewSession,
@@ -79,6 +79,20 @@ describe('in the session editor', () => {
     expect(await screen.findByText('Enter an amount such as 140 or 140.50.')).toBeOnTheScreen();
   });
 
+  it('keeps the amount field open while its error is corrected', async () => {
+    await openSavedSession({ feeCents: 14_000 });
+    await pressButton('Change amount');
+    await fillField('Amount for this session', '1x');
+    await pressButton('Change amount');
+    await pressButton('Save');
+    const amountField = await screen.findByLabelText('Amount for this session');
+    await act(async () => fireEvent(amountField, 'focus'));
+
+    await fillField('Amount for this session', '1');
+
+    expect(screen.getByLabelText('Amount for this session')).toHaveDisplayValue('1');
+  });
+
   it('does not give a later patient fee to a done session that had none', async () => {
     const database = await openSavedSession({ feeCents: null });
 
@@ -142,6 +156,16 @@ describe('in the unpaid list', () => {
 
     await pressButton('Mark paid, Helena Duarte, Mar 3, 2027');
     await screen.findByText('1 session marked paid');
+
+    expect(await listPaidFlags(database)).toEqual([true, true, false]);
+  });
+
+  it('ignores a second tap on the row that takes the first one’s position', async () => {
+    const database = await openUnpaidList();
+    await pressButton('Mark paid, Helena Duarte, Mar 3, 2027');
+    await screen.findByText('1 session marked paid');
+
+    await pressButton('Mark paid, Helena Duarte, Mar 10, 2027');
 
     expect(await listPaidFlags(database)).toEqual([true, true, false]);
   });

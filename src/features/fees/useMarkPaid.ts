@@ -2,7 +2,7 @@ import { listUnpaidSessions, setSessionsPaid } from '../../database/fees';
 import { formatCount } from '../../domain/text';
 import { useServices } from '../../services/ServicesContext';
 import { useToast } from '../../ui/overlay/ToastProvider';
-import { useSingleFlight } from '../../ui/useSingleFlight';
+import { useDoubleTapGuard } from '../../ui/useDoubleTapGuard';
 import { useRead } from '../storage/useRead';
 import { useWrite } from '../storage/useWrite';
 
@@ -17,6 +17,7 @@ export function useMarkPaid(): MarkPaidActions {
   const showToast = useToast();
   const executeRead = useRead();
   const executeWrite = useWrite();
+  const acceptTap = useDoubleTapGuard();
 
   function writePaid(sessionIds: string[], isPaid: boolean): Promise<boolean> {
     return executeWrite((database, now) => setSessionsPaid(database, sessionIds, isPaid, now));
@@ -31,10 +32,15 @@ export function useMarkPaid(): MarkPaidActions {
     });
   }
 
-  const [markSessionPaid] = useSingleFlight((sessionId: string) => markPaid([sessionId]));
-  const [markPatientPaid] = useSingleFlight(async (patientId: string) => {
-    const sessions = await executeRead((database) => listUnpaidSessions(database, [patientId]));
-    if (sessions) await markPaid(sessions.map(({ id }) => id));
-  });
-  return { markSessionPaid, markPatientPaid };
+  return {
+    async markSessionPaid(sessionId) {
+      if (acceptTap()) await markPaid([sessionId]);
+    },
+
+    async markPatientPaid(patientId) {
+      if (!acceptTap()) return;
+      const sessions = await executeRead((database) => listUnpaidSessions(database, [patientId]));
+      if (sessions) await markPaid(sessions.map(({ id }) => id));
+    },
+  };
 }

@@ -31,7 +31,7 @@ import { useSessionForm } from './useSessionForm';
 
 const STATUS_OPTIONS = SESSION_STATUSES.map((value) => ({ value, label: SESSION_STATUS_LABELS[value] }));
 
-interface SessionEditorProps {
+export interface SessionEditorProps {
   source: SessionFormSource;
   initialStartsAt?: number;
   focusesNotes?: boolean;

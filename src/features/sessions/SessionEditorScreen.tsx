@@ -1,11 +1,19 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { findUnsavedSession } from '../../database/drafts';
 import type { ScreenProps } from '../../navigation/routes/RootRoutes';
 import { useServices } from '../../services/ServicesContext';
 import { QueryFallbackScreen } from '../../ui/QueryFallback';
 import { useDatabaseQuery } from '../storage/useDatabaseQuery';
-import { SessionEditor } from './SessionEditor';
+import { SessionEditor, type SessionEditorProps } from './SessionEditor';
 import { loadSessionFormSource } from './sessionForm';
+
+/** Accepting a record or moving the session changes its row; the key then restarts the form from that row. */
+function RestartingEditor({ focusesNotes, ...props }: SessionEditorProps): ReactNode {
+  const formKey = `${props.source.patient.id}:${props.source.session?.updatedAt}`;
+  const [initialFormKey] = useState(formKey);
+  // A restart must not open the keyboard again.
+  return <SessionEditor key={formKey} {...props} focusesNotes={focusesNotes && formKey === initialFormKey} />;
+}
 
 export function SessionEditorScreen({ navigation, route }: ScreenProps<'SessionEditor'>): ReactNode {
   const { patientId, startsAt, focusesNotes } = route.params;
@@ -20,13 +28,5 @@ export function SessionEditorScreen({ navigation, route }: ScreenProps<'SessionE
 
   // A failed reload keeps `data`, and with it the form and its text.
   if (!query.data) return <QueryFallbackScreen query={query} onBack={navigation.goBack} />;
-  // Accepting a record or moving the session changes its row; the key then restarts the form from that row.
-  return (
-    <SessionEditor
-      key={`${query.data.patient.id}:${query.data.session?.updatedAt}`}
-      source={query.data}
-      initialStartsAt={startsAt}
-      focusesNotes={focusesNotes}
-    />
-  );
+  return <RestartingEditor source={query.data} initialStartsAt={startsAt} focusesNotes={focusesNotes} />;
 }

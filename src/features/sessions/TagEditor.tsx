@@ -60,7 +60,8 @@ export function TagEditor({ form }: { form: SessionForm }): ReactNode {
           <Button label="Add tag" icon={Plus} variant="plain" isCompact onPress={() => setTypedTag('')} />
         )}
       </Row>
-      {typedTag !== null && (
+      {/* Suggestions that arrived after the focus would push the input under the keyboard. */}
+      {typedTag !== null && !recentTagsQuery.isPending && (
         <>
           {/* Above the input, where the keyboard cannot cover them. */}
           <Row isWrapping style={styles.chips}>
