@@ -1,3 +1,4 @@
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/ui/useDoubleTapGuard';
 import { test } from '../fixtures';
 import { captureState } from './captureState';
 
@@ -25,8 +26,25 @@ test('sessions awaiting attendance', async ({ preview }) => {
   await preview.pressButton(/done or missed\?$/);
   await captureState(preview, 'agenda-attendance');
   await preview.pressButton('Done: Maya Thompson');
+  await preview.page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
   await preview.pressButton('Missed: Noah Weiss');
   await captureState(preview, 'agenda-attendance-empty');
+});
+
+test('a name of 120 characters', async ({ preview }) => {
+  await preview.openApp();
+  await preview.openPatient('Maya Thompson');
+  await preview.pressButton('Edit');
+  await preview.fillField('Full name', 'Maria Aparecida Wolfeschlegelsteinhausen '.repeat(3).slice(0, 120));
+  await preview.pressButton('Save');
+  await preview.getControl('button', 'New session').waitFor();
+  await preview.pressButton('Back');
+  await preview.openTab('Sessions');
+  await captureState(preview, 'agenda-long-name');
+  await preview.pressButton('Next week');
+  await captureState(preview, 'agenda-long-name-row');
+  await preview.pressButton(/Maria Aparecida/);
+  await captureState(preview, 'session-long-name');
 });
 
 test('agenda without data', async ({ preview }) => {

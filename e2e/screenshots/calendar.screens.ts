@@ -1,4 +1,5 @@
-import { openCalendarSettings } from '../calendarActions';
+import { chooseBackupFile, downloadBackup, openBackupScreen, submitPassphrase } from '../backupSteps';
+import { openCalendarSettings, turnOnCalendarSync } from '../calendarActions';
 import { test } from '../fixtures';
 import { captureState } from './captureState';
 
@@ -21,6 +22,13 @@ test('calendar sync', async ({ preview }) => {
   await captureState(preview, 'calendar-progress');
   await preview.getText('Your calendar is up to date').waitFor();
   await captureState(preview, 'calendar-on');
+  await preview.pressButton(/^Add events to/);
+  await preview.getControl('radio', /^Practice/).click();
+  await captureState(preview, 'calendar-move');
+  await preview.pressButton('Cancel');
+  await preview.pressButton('Turn off calendar sync');
+  await captureState(preview, 'calendar-turn-off');
+  await preview.pressButton('Cancel');
   await preview.pressPanelButton('Revoke calendar access');
   await captureState(preview, 'calendar-denied');
   await preview.pressButton('Back');
@@ -29,4 +37,21 @@ test('calendar sync', async ({ preview }) => {
   await captureState(preview, 'calendar-agenda-banner');
   await preview.phone.getByTestId('up-next').click();
   await captureState(preview, 'calendar-switch-denied');
+});
+
+test('the offer after a restore', async ({ preview }) => {
+  await preview.openApp();
+  await openCalendarSettings(preview);
+  await turnOnCalendarSync(preview);
+  await preview.pressButton('Back');
+  await openBackupScreen(preview);
+  const backup = await downloadBackup(preview);
+  await preview.pressButton('Done');
+  await preview.pressButton('Restore a backup');
+  await chooseBackupFile(preview, backup);
+  await submitPassphrase(preview);
+  await preview.pressButton('Restore this backup');
+  await preview.pressButton('Replace');
+  await preview.getText('Add sessions to your calendar?').waitFor();
+  await captureState(preview, 'calendar-restore-offer');
 });

@@ -1,3 +1,4 @@
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/ui/useDoubleTapGuard';
 import { test } from '../fixtures';
 import type { Preview } from '../preview';
 import { captureState } from './captureState';
@@ -47,6 +48,8 @@ test('a new series', async ({ preview }) => {
   await preview.openApp();
   await preview.openPatient('Noah Weiss');
   await preview.pressButton('New session');
+  await captureState(preview, 'session-today-exists');
+  await preview.pressButton('Add another session');
   await preview.pickDate(/^Time/, '10:00');
   await captureState(preview, 'session-new');
   await preview.pressButton(/^Repeat/);
@@ -57,6 +60,22 @@ test('a new series', async ({ preview }) => {
   await preview.fillField('Number of sessions', '8');
   await preview.pressButton('Save');
   await captureState(preview, 'session-overlap');
+});
+
+test('a new session while another is unsaved', async ({ preview }) => {
+  await preview.openApp();
+  await preview.openPatient('Daniel Park');
+  await preview.pressButton('New session');
+  await preview.pickDate(/^Date/, '2020-01-07');
+  await preview.pressButton('Back');
+  await preview.pressButton('Keep as draft');
+  await preview.pressButton('New session');
+  await captureState(preview, 'session-unsaved-exists');
+  await preview.pressButton('Open the draft');
+  await captureState(preview, 'session-restored');
+  await preview.pressButton('Add tag');
+  await preview.fillField('New tag', 's');
+  await captureState(preview, 'session-tags');
 });
 
 test('a series near its end', async ({ preview }) => {
@@ -86,6 +105,7 @@ test('the unpaid list', async ({ preview }) => {
   for (let count = await markPaidButtons.count(); count > 0; count--) {
     await markPaidButtons.first().click();
     await markPaidButtons.nth(count - 1).waitFor({ state: 'hidden' });
+    await preview.page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
   }
   await captureState(preview, 'unpaid-empty');
 });
