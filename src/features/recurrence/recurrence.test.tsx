@@ -92,9 +92,9 @@ describe('a new series', () => {
     await screen.findByText('Draft saved');
 
     await restartApp(services);
-    await openNewSession();
+    await openTimelineEntry();
 
-    expect(screen.getByText('Every 4 weeks')).toBeOnTheScreen();
+    expect(await screen.findByText('Every 4 weeks')).toBeOnTheScreen();
   });
 });
 
