@@ -10,6 +10,7 @@ import { createThemedStyles } from '../../ui/theme/ThemeContext';
 import { RADIUS, SPACING } from '../../ui/theme/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useStartPdfImport } from '../documents/useStartPdfImport';
+import { useBeginSession } from '../sessions/useBeginSession';
 
 interface ActionTileProps {
   label: string;
@@ -34,15 +35,11 @@ function ActionTile({ label, icon, isPrimary, onPress }: ActionTileProps): React
 export function PatientActions({ patientId }: { patientId: string }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
+  const beginSession = useBeginSession();
   const startPdfImport = useStartPdfImport();
   return (
     <Row style={styles.row}>
-      <ActionTile
-        label="New session"
-        icon={Plus}
-        isPrimary
-        onPress={() => navigation.navigate('SessionEditor', { patientId })}
-      />
+      <ActionTile label="New session" icon={Plus} isPrimary onPress={() => beginSession(patientId)} />
       <ActionTile label="Import PDF" icon={FileUp} onPress={() => startPdfImport(patientId)} />
       <ActionTile
         label="Export report"
