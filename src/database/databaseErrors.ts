@@ -4,6 +4,12 @@ export class NewerSchemaError extends Error {
   }
 }
 
+export class MissingSchemaError extends Error {
+  constructor(fileName: string) {
+    super(`Database file ${fileName} has user_version 0, expected at least 1`);
+  }
+}
+
 // expo-sqlite exposes SQLite's result only inside the message, so these functions match SQLite's text.
 
 export function isDiskFullError(error: unknown): boolean {

@@ -18,6 +18,8 @@ const replacedDatabaseSchema = z.object({
 const databaseLocatorSchema = z.object({
   active: databaseFileSchema,
   replaced: z.array(replacedDatabaseSchema).default([]),
+  /** Set until the first launch has created the schema. Afterwards a file without one has lost its content. */
+  isSchemaPending: z.boolean().optional(),
 });
 
 /** A database that a restore took out of use. It stays on disk until the user discards it. */

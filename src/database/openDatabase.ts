@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { SqliteService } from '../services/SqliteService';
 import { closeDatabase, createDatabase } from './createDatabase';
 import type { Database } from './Database';
+import { MissingSchemaError } from './databaseErrors';
 import { migrateDatabase, readSchemaVersion } from './migrateDatabase';
 
 /** Holds the decrypted search text of a ten-year practice. SQLite allocates it only as pages are read. */
@@ -20,14 +21,16 @@ export interface DatabaseFile {
   key: string;
 }
 
-/** Opens or creates the file and migrates it. A wrong key or a newer schema rejects before any write. */
+/** Opens the file and migrates it. A wrong key, or a newer or missing schema, rejects before any write. */
 export async function openDatabase(
   sqlite: SqliteService,
   { fileName, key }: DatabaseFile,
+  { canCreateSchema = true } = {},
 ): Promise<Database> {
   const database = createDatabase(await sqlite.openConnection(fileName, key));
   try {
-    await readSchemaVersion(database);
+    // SQLite opens a file truncated to zero bytes as a valid, empty database.
+    if ((await readSchemaVersion(database)) === 0 && !canCreateSchema) throw new MissingSchemaError(fileName);
     for (const pragma of CONNECTION_PRAGMAS) await sql.raw(`PRAGMA ${pragma}`).execute(database);
     await migrateDatabase(database);
     return database;

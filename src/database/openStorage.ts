@@ -2,11 +2,16 @@ import type { Settings } from '../domain/settings';
 import type { Services } from '../services/Services';
 import { closeDatabase } from './createDatabase';
 import type { Database } from './Database';
-import { isCorruptionError, NewerSchemaError } from './databaseErrors';
+import { isCorruptionError, MissingSchemaError, NewerSchemaError } from './databaseErrors';
 import { listDatabaseFileNames } from './databaseFiles';
-import { generateDatabaseFile, readDatabaseLocator, writeDatabaseLocator } from './databaseLocator';
+import {
+  generateDatabaseFile,
+  readDatabaseLocator,
+  writeDatabaseLocator,
+  type DatabaseLocator,
+} from './databaseLocator';
 import { deleteScratchFiles, deleteUnreferencedDatabases } from './leftoverFiles';
-import { openDatabase, type DatabaseFile } from './openDatabase';
+import { openDatabase } from './openDatabase';
 import { getSettings, initializeSettings } from './settings';
 
 export type StorageServices = Pick<Services, 'sqlite' | 'secureStore' | 'random' | 'display'>;
@@ -16,21 +21,21 @@ export type StorageFailure = 'keyUnavailable' | 'keyMissing' | 'damaged' | 'newe
 export type OpenStorageResult =
   { status: 'ready'; database: Database; settings: Settings } | { status: 'failed'; failure: StorageFailure };
 
-async function prepareNewInstall({ secureStore, random }: StorageServices): Promise<DatabaseFile> {
+async function prepareNewInstall({ secureStore, random }: StorageServices): Promise<DatabaseLocator> {
   // iOS keeps secure-store items after an uninstall.
   await secureStore.deleteItem('aiKey');
-  const active = await generateDatabaseFile(random);
+  const locator = { active: await generateDatabaseFile(random), replaced: [], isSchemaPending: true };
   // The key is stored first, so that no file ever exists without it.
-  await writeDatabaseLocator(secureStore, { active, replaced: [] });
-  return active;
+  await writeDatabaseLocator(secureStore, locator);
+  return locator;
 }
 
-async function locateDatabaseFile(services: StorageServices): Promise<DatabaseFile | StorageFailure> {
+async function locateDatabase(services: StorageServices): Promise<DatabaseLocator | StorageFailure> {
   const fileNames = await listDatabaseFileNames(services.sqlite, 'database');
   try {
     if (fileNames.length === 0) return await prepareNewInstall(services);
     const locator = await readDatabaseLocator(services.secureStore);
-    return locator && fileNames.includes(locator.active.fileName) ? locator.active : 'keyMissing';
+    return locator && fileNames.includes(locator.active.fileName) ? locator : 'keyMissing';
   } catch {
     return 'keyUnavailable';
   }
@@ -38,7 +43,7 @@ async function locateDatabaseFile(services: StorageServices): Promise<DatabaseFi
 
 function classifyOpenError(error: unknown): StorageFailure {
   if (error instanceof NewerSchemaError) return 'newerSchema';
-  return isCorruptionError(error) ? 'damaged' : 'openFailed';
+  return error instanceof MissingSchemaError || isCorruptionError(error) ? 'damaged' : 'openFailed';
 }
 
 /** Opens the active database, or creates it when no file exists. A failure changes no database and no key. */
@@ -47,9 +52,11 @@ export async function openStorage(services: StorageServices): Promise<OpenStorag
   await Promise.allSettled([deleteScratchFiles(services.sqlite)]);
   let database: Database | undefined;
   try {
-    const file = await locateDatabaseFile(services);
-    if (typeof file === 'string') return { status: 'failed', failure: file };
-    database = await openDatabase(services.sqlite, file);
+    const locator = await locateDatabase(services);
+    if (typeof locator === 'string') return { status: 'failed', failure: locator };
+    const { active, replaced, isSchemaPending = false } = locator;
+    database = await openDatabase(services.sqlite, active, { canCreateSchema: isSchemaPending });
+    if (isSchemaPending) await writeDatabaseLocator(services.secureStore, { active, replaced });
     await initializeSettings(database, services.display.getLocale().currencyCode);
     const settings = await getSettings(database);
     await Promise.allSettled([deleteUnreferencedDatabases(services)]);
