@@ -1,6 +1,17 @@
-import { isBackupReminderDue, validateNewPassphrase } from './backup';
+import { isBackupReminderDue, normalizePassphrase, validateNewPassphrase } from './backup';
 
 const DAY_MS = 86_400_000;
+
+describe('normalizePassphrase', () => {
+  it.each([
+    ['‘it’s’', "'it's'"],
+    ['“quiet” „ruhig“ «calmo»', '"quiet" "ruhig" "calmo"'],
+    ['maple—river', 'maple--river'],
+    ['lantern…', 'lantern...'],
+  ])('turns the smart punctuation of %s into the keys that were pressed', (passphrase, expectedKey) => {
+    expect(normalizePassphrase(passphrase)).toBe(expectedKey);
+  });
+});
 
 describe('validateNewPassphrase', () => {
   it.each([

@@ -14,9 +14,17 @@ export interface PassphraseErrors {
   confirmation?: string;
 }
 
-/** Keyboards differ in whether they compose accents. Part of the backup format, so it can never change. */
+/**
+ * Keyboards differ in whether they compose accents, and React Native cannot turn off the smart punctuation that iOS
+ * applies to a revealed passphrase. Part of the backup format, so it can never change.
+ */
 export function normalizePassphrase(passphrase: string): string {
-  return passphrase.normalize('NFC');
+  return passphrase
+    .normalize('NFC')
+    .replace(/[‘’‚‹›]/g, "'")
+    .replace(/[“”„«»]/g, '"')
+    .replace(/[–—]/g, '--')
+    .replace(/…/g, '...');
 }
 
 /** Returns null when the passphrase can be used. */

@@ -15,6 +15,7 @@ export function PassphraseField(props: TextFieldProps): ReactNode {
       autoCapitalize="none"
       autoCorrect={false}
       spellCheck={false}
+      smartInsertDelete={false}
       trailing={
         <View style={styles.toggle}>
           <IconButton
