@@ -14,7 +14,7 @@ const isActive = createPhraseTest(`active, current, ongoing, open, new, in treat
 const isArchived =
   createPhraseTest(`archived, inactive, not active, discharged, closed, former, ended, terminated,
   completed, deceased, inativo, inativa, inativo(a), arquivado, arquivada, encerrado, encerrada, desligado, desligada,
-  desistente, finalizado, finalizada, inactivo, inactiva, inactivo/a, archivado, archivada, baja, de baja, cerrado,
+  desistente, desistiu, desistencia, abandono, finalizado, finalizada, inactivo, inactiva, inactivo/a, archivado, archivada, baja, de baja, cerrado,
   alta, de alta`);
 
 const isFree = createPhraseTest('free, pro bono, gratis, gratuito, gratuita, isento, isenta');

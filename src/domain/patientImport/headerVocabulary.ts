@@ -14,8 +14,8 @@ export const FILLER_WORDS = `a de do da del el la o of the s and e y or ou por p
   patient client paciente cliente utente optional opcional required obrigatorio obligatorio`;
 
 /** Words that mark a column as another person's. */
-export const RELATIVE_WORDS = `parent guardian mother father spouse partner caregiver relative kin emergency
-  responsavel mae pai conjuge familiar emergencia responsable madre padre tutor conyuge acudiente apoderado`;
+export const RELATIVE_WORDS = `parent guardian mother father spouse partner caregiver relative kin nok emergency
+  responsavel encarregado mae pai conjuge familiar emergencia responsable madre padre tutor conyuge acudiente apoderado`;
 
 export const CONTACT_WORDS = 'contact contato contacto';
 
@@ -31,7 +31,7 @@ export const FIELD_VOCABULARIES: Record<ImportField, FieldVocabulary> = {
   },
   firstName: {
     phrases: `first name, firstname, given name, first names, given names, forename, fname, first, primeiro nome,
-      nome proprio, prenome, primer nombre, nombre pila, nombres`,
+      nome proprio, nomes proprios, prenome, primer nombre, nombre pila, nombres`,
     modifiers: 'legal',
   },
   middleName: {
@@ -41,7 +41,7 @@ export const FIELD_VOCABULARIES: Record<ImportField, FieldVocabulary> = {
   },
   lastName: {
     phrases: `last name, lastname, family name, surname, lname, last, sobrenome, sobrenomes, ultimo nome,
-      nome familia, apellido, apellidos`,
+      nome familia, apelidos, ultimo apelido, apellido, apellidos`,
     modifiers: 'legal primer segundo paterno materno 1er 2do 1o 2o',
   },
   preferredName: {
@@ -67,7 +67,7 @@ export const FIELD_VOCABULARIES: Record<ImportField, FieldVocabulary> = {
       other principal pessoal`,
   },
   emergencyContact: {
-    phrases: 'emergency, emergencia, emergencias, next kin',
+    phrases: 'emergency, emergencia, emergencias, next kin, nok',
     modifiers: `contact contato contacto name first last nome nombre phone mobile number tel telefone telefono celular
       relationship parentesco in case em en caso`,
   },
@@ -79,9 +79,8 @@ export const FIELD_VOCABULARIES: Record<ImportField, FieldVocabulary> = {
   },
   startDate: {
     phrases: `start, started, startdate, inicio, since, desde, first session, first appointment, first visit, first seen,
-      first contact,
-      primeira sessao, primeira consulta, 1a sessao, 1a consulta, primeiro atendimento, primera sesion, primera consulta, primera cita,
-      primera visita, intake, admission date, data entrada, data admissao, fecha ingreso, added, joined, created,
+      first contact, primeira sessao, primeira consulta, 1a sessao, 1a consulta, primeiro atendimento, primera sesion,
+      primera consulta, primera cita, primera visita, 1a sesion, 1a cita, 1a visita, intake, admission date, data entrada, data admissao, fecha ingreso, added, joined, created,
       registration date, data cadastro, cadastrado em, data registro, fecha registro, fecha alta`,
     modifiers: `${DATE_MODIFIERS} member therapy treatment terapia tratamento atendimento tratamiento`,
   },

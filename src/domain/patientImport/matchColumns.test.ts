@@ -29,6 +29,9 @@ describe('matchColumns', () => {
     ['Valor da sessão (R$)', 'fee'],
     ['Client since', 'startDate'],
     ['1ª consulta', 'startDate'],
+    ['1.ª consulta', 'startDate'],
+    ['NOK phone', 'emergencyContact'],
+    ['Apelidos', 'lastName'],
     ['Observaciones', 'notes'],
   ])('matches %s as %s', (header, expectedField) => {
     expect(matchFields([header])).toEqual([expectedField]);
@@ -57,6 +60,25 @@ describe('matchColumns', () => {
 
   it('matches Name as the first name next to a last name column', () => {
     expect(matchFields(['Nome', 'Sobrenome'])).toEqual(['firstName', 'lastName']);
+  });
+
+  it.each([
+    ['Nome próprio', 'Maria João'],
+    ['Nome', 'Inês'],
+  ])('matches Apelido as the last name next to the given names of %s', (header, name) => {
+    expect(matchFields([header, 'Apelido'], [name, 'Costa'])).toEqual(['firstName', 'lastName']);
+  });
+
+  it('matches Apelido as the preferred name next to full names', () => {
+    expect(matchFields(['Nome', 'Apelido'], ['José Nunes', 'Zeca'])).toEqual(['fullName', 'preferredName']);
+  });
+
+  it('matches Apelido as the preferred name next to a last name column', () => {
+    expect(matchFields(['Nome', 'Sobrenome', 'Apelido'], ['José', 'Nunes', 'Zeca'])).toEqual([
+      'firstName',
+      'lastName',
+      'preferredName',
+    ]);
   });
 
   it.each(['Contact name', 'Persona de contacto'])('leaves out the contact phone next to %s', (header) => {

@@ -59,6 +59,20 @@ function removeOtherPeople(candidates: readonly Candidate[], spreadsheet: Spread
   });
 }
 
+/** An unqualified "Name" holds given names when at least half of its values are one word. */
+function hasGivenNames({ field, phrase, values }: Candidate): boolean {
+  if (!UNQUALIFIED_NAME_PHRASES.has(phrase)) return field === 'firstName';
+  return values.filter((text) => !text.includes(' ')).length >= values.length / 2;
+}
+
+/** "Apelido" is a nickname in Brazil and the surname in Portugal, so it is the surname where one is missing. */
+function resolveApelido(candidates: readonly Candidate[]): Candidate[] {
+  const isSurname = candidates.some(hasGivenNames) && candidates.every(({ field }) => field !== 'lastName');
+  return candidates.map((candidate) =>
+    isSurname && candidate.phrase === 'apelido' ? { ...candidate, field: 'lastName' } : candidate,
+  );
+}
+
 /** Next to a last name column, "Name" is the first name. */
 function resolveField({ field, phrase }: Candidate, candidates: readonly Candidate[]): ImportField {
   const fields = candidates.map((candidate) => candidate.field);
@@ -74,9 +88,11 @@ function canMatchSeveralColumns(field: ImportField): boolean {
 
 /** Proposes a field for each column that has a known header and a value that fits it. */
 export function matchColumns(spreadsheet: Spreadsheet): ColumnMapping {
-  const candidates = removeOtherPeople(listCandidates(spreadsheet), spreadsheet)
-    .filter(({ field, values }) => values.some((text) => VALUE_TESTS[field]?.(text) ?? true))
-    .sort((first, second) => first.rank - second.rank || first.columnIndex - second.columnIndex);
+  const candidates = resolveApelido(
+    removeOtherPeople(listCandidates(spreadsheet), spreadsheet).filter(({ field, values }) =>
+      values.some((text) => VALUE_TESTS[field]?.(text) ?? true),
+    ),
+  ).sort((first, second) => first.rank - second.rank || first.columnIndex - second.columnIndex);
   return candidates
     .map((candidate) => ({ columnIndex: candidate.columnIndex, field: resolveField(candidate, candidates) }))
     .filter(

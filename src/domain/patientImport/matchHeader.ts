@@ -29,6 +29,7 @@ function splitHeaderWords(header: string): string[] {
     .replace(/(\p{Ll}{2}|\p{Lu}\p{Ll}(?=\p{Lu}\p{Ll}))(?=\p{Lu})/gu, '$1 ') // DateOfBirth
     .replace(/(\p{L})(\d)/gu, '$1 $2') // Phone1
     .replace(/\b([a-z])\.(?=[a-z]\b)/gi, '$1') // D.O.B.
+    .replace(/(\d)\.(?=[ªº])/g, '$1') // 1.ª consulta
     .replace('#', ' number ');
   return splitWords(spacedHeader).filter((word) => !/^\d$/.test(word));
 }

@@ -30,6 +30,10 @@ describe('readSpreadsheet', () => {
     expect(readCells(bytes)).toEqual([HEADERS, ...CELL_ROWS]);
   });
 
+  it('decodes a Windows-1252 list that is too short for chardet', () => {
+    expect(readCells(Buffer.from('Nome\nJosé Muñoz', 'latin1'))).toEqual([['Nome'], ['José Muñoz']]);
+  });
+
   it('decodes the curly apostrophe and the euro sign of Windows-1252', () => {
     const bytes = Buffer.from('Name,Fee\nSean O\x92Brien and the others,\x8060', 'latin1');
 

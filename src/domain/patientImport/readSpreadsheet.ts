@@ -110,8 +110,7 @@ export function readSpreadsheet(bytes: Uint8Array): SpreadsheetResult {
     return refuseFile(REFUSALS.workbook);
 
   const text = decodeText(bytes);
-  if (text === null || text.includes('\0') || OTHER_FORMAT_START.test(text.slice(0, 100)))
-    return refuseFile(REFUSALS.notCsv);
+  if (text.includes('\0') || OTHER_FORMAT_START.test(text.slice(0, 100))) return refuseFile(REFUSALS.notCsv);
   if (/^\s*BEGIN:VCARD/i.test(text)) return refuseFile(REFUSALS.contactCard);
 
   const { rows, damagedRowNumber } = parseRows(normalizeText(text));
