@@ -6,7 +6,7 @@ import { assertRowCounts, countRows, listColumnNames, listTableNames, type RowCo
 const SOURCE_PAGE_CACHE_KIB = 2_048;
 // A batch bounds the time between progress reports, and one PDF can be 20 MB.
 const BATCH_ROW_COUNT = 500;
-const FILE_BATCH_ROW_COUNT = 10;
+const FILE_BATCH_ROW_COUNT = 2;
 const FILE_COLUMN_NAME = 'bytes';
 
 async function countUsedPages(database: Database, schemaName: string): Promise<number> {

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openTab, pressButton, pressControl, simulateBackground } from '../../../test/actions';
 import { fillNewPassphrase } from '../../../test/backup/backupActions';
 import {
@@ -92,6 +92,19 @@ describe('after a cancelled save dialog', () => {
 
     expect((await getSettings(database)).lastBackupAt).toBe(TEST_NOW);
     expect(services.files.bytesByUri.size).toBe(0);
+  });
+
+  it('still reports a write that came after the snapshot as not backed up', async () => {
+    const { services } = await cancelSaveDialog();
+    services.externalFiles.isSaveCancelled = false;
+    // The Settings tab is still mounted below the flow, so its control gives a write from the background.
+    const darkOption = screen.getByText('Dark', { includeHiddenElements: true });
+    await act(async () => fireEvent.press(darkOption));
+
+    await pressButton('Save backup');
+    await pressButton('Done');
+
+    expect(await screen.findByText('Changes to back up')).toBeOnTheScreen();
   });
 
   it('deletes the temporary file on leaving', async () => {
