@@ -5,9 +5,9 @@ import {
   extractFeeText,
   extractFirstEmail,
   extractFirstPhone,
-  parseStatus,
   parseYesNo,
   reorderName,
+  type StatusParser,
 } from './cellValues';
 import { listColumnIndexes, type ColumnMapping, type ImportField } from './columnMapping';
 import type { SpreadsheetRow } from './spreadsheet';
@@ -36,7 +36,7 @@ export class RowReader {
   }
 
   /** Returns the values that the patient form would hold, except the dates, which depend on their whole column. */
-  readTextValues(): RowTextValues {
+  readTextValues(parseStatus: StatusParser): RowTextValues {
     return {
       fullName: this.readName(),
       preferredName: this.readFirst('preferredName'),
@@ -44,7 +44,7 @@ export class RowReader {
       email: extractFirstEmail(this.readFirst('email')),
       emergencyContact: this.listCells('emergencyContact').map(cleanCell).filter(Boolean).join(', '),
       fee: extractFeeText(this.readFirst('fee')),
-      status: this.readStatus(),
+      status: this.readStatus(parseStatus),
       notes: this.listCells('notes').join('\n').normalize('NFC'),
     };
   }
@@ -81,7 +81,7 @@ export class RowReader {
     return '';
   }
 
-  private readStatus(): PatientStatus {
+  private readStatus(parseStatus: StatusParser): PatientStatus {
     if (parseYesNo(this.readFirst('isArchived')) === true) return 'archived';
     const text = this.readFirst('status');
     const status = text === '' ? 'active' : parseStatus(text);

@@ -17,6 +17,9 @@ const isArchived =
   desistente, desistiu, desistencia, abandono, finalizado, finalizada, inactivo, inactiva, inactivo/a, archivado, archivada, baja, de baja, cerrado,
   alta, de alta`);
 
+const isAlta = createPhraseTest('alta, de alta');
+const isBaja = createPhraseTest('baja, de baja');
+
 const isFree = createPhraseTest('free, pro bono, gratis, gratuito, gratuita, isento, isenta');
 const PER_SESSION_SUFFIX = / ?(?:\/|per |por )\s?(?:session|sessão|sessao|sesión|sesion|consulta)$/i;
 const NAME_SUFFIX = /^(?:jr|sr|ii|iii|iv|phd|psyd|md|filho|neto|j[uú]nior)\.?$/i;
@@ -42,6 +45,14 @@ export function parseYesNo(text: string): boolean | null {
 export function parseStatus(text: string): PatientStatus | null {
   if (isActive(text) || isYes(text)) return 'active';
   return isArchived(text) || isNo(text) ? 'archived' : null;
+}
+
+export type StatusParser = (text: string) => PatientStatus | null;
+
+/** "Alta" means discharged, except in a Spanish column where it is the only opposite of "Baja". */
+export function createStatusParser(columnTexts: readonly string[]): StatusParser {
+  const isAltaActive = columnTexts.some(isBaja) && !columnTexts.some(isActive);
+  return (text) => (isAltaActive && isAlta(text) ? 'active' : parseStatus(text));
 }
 
 /** Turns "Duarte, Helena" into "Helena Duarte", and keeps "Martin King, Jr." as it is. */

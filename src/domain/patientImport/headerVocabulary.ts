@@ -26,7 +26,7 @@ export const FIELD_VOCABULARIES: Record<ImportField, FieldVocabulary> = {
     phrases: `full name, fullname, nome completo, nombre completo, first last name, first last, name surname, nome sobrenome,
       nombre apellido, nombre apellidos, nombres apellidos, name, nome, nombre, names, nomes, display name,
       patientname, clientname, patient, client, paciente, cliente, utente, patients, clients, pacientes, clientes,
-      person, pessoa, persona`,
+      person, pessoa, persona, child name, nome crianca, nombre nino, nombre menor`,
     modifiers: 'legal civil person pessoa persona',
   },
   firstName: {
@@ -35,8 +35,8 @@ export const FIELD_VOCABULARIES: Record<ImportField, FieldVocabulary> = {
     modifiers: 'legal',
   },
   middleName: {
-    phrases:
-      'middle name, middlename, middle, middle initial, additional name, nome meio, segundo nome, segundo nombre',
+    phrases: `middle name, middlename, middle, middle initial, mi, additional name, nome meio, segundo nome,
+      segundo nombre`,
     modifiers: 'legal',
   },
   lastName: {
@@ -73,8 +73,8 @@ export const FIELD_VOCABULARIES: Record<ImportField, FieldVocabulary> = {
   },
   fee: {
     phrases: `session fee, valor sessao, valor consulta, fee, fees, rate, price, honorario, honorarios, tarifa, preco,
-      precio, valor, cost, custo, costo, coste, importe, arancel`,
-    modifiers: `session sessao sesion consulta standard default hourly hour hr hora amount combinado
+      precio, valor, cost, custo, costo, coste, importe, arancel, cuota`,
+    modifiers: `session sessao sesion consulta standard default hourly hour hr hora amount self pay private combinado
       r us usd brl eur gbp cad aud mxn ars clp cop reais euros pesos`,
   },
   startDate: {

@@ -123,6 +123,14 @@ describe('parsePatientList values', () => {
     expect(parseList(`Name,${header}\nAna,"${cell}"`).patients).toMatchObject([expectedFields]);
   });
 
+  it.each([
+    ['Baja', 'active'],
+    ['Baja\nEva,Activo', 'archived'],
+    ['Inativo', 'archived'],
+  ])('reads the status Alta above %j as %s', (otherRows, expectedStatus) => {
+    expect(parseList(`Nombre,Estado\nAna,Alta\nLuis,${otherRows}`).patients[0].status).toBe(expectedStatus);
+  });
+
   it('joins the emergency contact columns', () => {
     const { patients } = parseList('Name,Emergency contact,Emergency phone\nAna,Marta Lima,555-0177');
 

@@ -1,6 +1,7 @@
 import { addCalendarDays, type CalendarDate } from '../calendarDate';
 import { createPatientSchema, type PatientFields } from '../patient';
 import { cleanLine } from '../text';
+import { createStatusParser } from './cellValues';
 import {
   IMPORT_FIELD_LABELS,
   listColumnIndexes,
@@ -89,10 +90,11 @@ export function parsePatientRows(
     birthDate: readDates('birthDate', today),
     startDate: readDates('startDate', addCalendarDays(today, FUTURE_START_DAY_COUNT)),
   };
+  const parseStatus = createStatusParser(readers.map((reader) => reader.readFirst('status')));
 
   function parseRow(reader: RowReader, rowIndex: number): ValidRow | InvalidRow {
     const { rowNumber } = reader.row;
-    const values = reader.readTextValues();
+    const values = reader.readTextValues(parseStatus);
     const fullName = cleanLine(values.fullName);
     const layoutError = findLayoutError(reader.row, spreadsheet);
     if (layoutError !== null)
