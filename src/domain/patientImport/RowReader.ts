@@ -66,9 +66,14 @@ export class RowReader {
 
   private readName(): string {
     const fullName = this.readNamePart('fullName');
-    if (fullName !== '') return reorderName(fullName);
     const firstName = this.readNamePart('firstName');
     const lastName = this.readNamePart('lastName');
+    if (fullName !== '') {
+      // In "Patient, Surname" the first column holds only the given name.
+      const isComplete =
+        firstName !== '' || normalizeSearchText(fullName).includes(normalizeSearchText(lastName));
+      return isComplete ? reorderName(fullName) : `${fullName} ${lastName}`;
+    }
     // A "Name" column next to a last name column can already hold the full name.
     if (normalizeSearchText(firstName).endsWith(` ${normalizeSearchText(lastName)}`)) return firstName;
     return [firstName, this.readNamePart('middleName'), lastName].join(' ');

@@ -98,6 +98,10 @@ describe('parsePatientList values', () => {
     expect(parseList(`Name,Fee\n${cell},`).patients).toMatchObject([{ fullName: expectedName }]);
   });
 
+  it.each(['Ana', 'Ana Lima', '"Lima, Ana"'])('reads the patient %s with the surname Lima', (cell) => {
+    expect(parseList(`Patient,Surname\n${cell},Lima`).patients).toMatchObject([{ fullName: 'Ana Lima' }]);
+  });
+
   it('does not repeat a last name that the Name column already has', () => {
     expect(parseList('Name,Surname\nAna Lima,Lima').patients).toMatchObject([{ fullName: 'Ana Lima' }]);
   });
