@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { findDraft } from '../../database/drafts';
+import { getPatient } from '../../database/patients';
 import { deleteScore, listScores, saveScore } from '../../database/scores';
 import { parseCalendarDate, toCalendarDate } from '../../domain/calendarDate';
 import type { DraftKey } from '../../domain/draft';
+import type { Patient } from '../../domain/patient';
 import { createScoreSchema, type Score, type ScoreFormValues, type ScoreScale } from '../../domain/score';
 import type { ScreenProps } from '../../navigation/routes/RootRoutes';
 import { useServices } from '../../services/ServicesContext';
@@ -15,6 +17,7 @@ import { useToast } from '../../ui/overlay/ToastProvider';
 import { useDialogs } from '../../ui/overlay/useDialogs';
 import { QueryFallbackScreen } from '../../ui/QueryFallback';
 import { ScrollScreen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
 import { useSingleFlight } from '../../ui/useSingleFlight';
 import { RestoredDraftBanner } from '../forms/DraftIndicators';
 import { useDraftForm } from '../forms/useDraftForm';
@@ -24,7 +27,7 @@ import { useWrite } from '../storage/useWrite';
 import { ScoreFormFields } from './ScoreFormFields';
 
 interface ScoreFormProps {
-  patientId: string;
+  patient: Patient;
   /** Null adds a score. */
   score: Score | null;
   defaultScale: ScoreScale;
@@ -35,7 +38,8 @@ function createDraftKey(patientId: string, scoreId: string | undefined): DraftKe
   return { formName: 'score', subjectId: scoreId ?? patientId, patientId };
 }
 
-function ScoreForm({ patientId, score: initialScore, defaultScale, draft }: ScoreFormProps): ReactNode {
+function ScoreForm({ patient, score: initialScore, defaultScale, draft }: ScoreFormProps): ReactNode {
+  const patientId = patient.id;
   const navigation = useNavigation();
   const { clock, random } = useServices();
   const formatter = useFormatter();
@@ -93,6 +97,7 @@ function ScoreForm({ patientId, score: initialScore, defaultScale, draft }: Scor
       }
       footer={<Button label="Save score" isBusy={isSaving} onPress={saveForm} />}
     >
+      <Text variant="title">{patient.fullName}</Text>
       {isRestored && <RestoredDraftBanner />}
       <ScoreFormFields control={form.control} today={today} isNew={score === null} />
       {score && (
@@ -105,14 +110,15 @@ function ScoreForm({ patientId, score: initialScore, defaultScale, draft }: Scor
 export function ScoreFormScreen({ navigation, route }: ScreenProps<'ScoreForm'>): ReactNode {
   const { patientId, scoreId } = route.params;
   const query = useDatabaseQuery(['scoreForm', patientId, scoreId], async (database) => ({
+    patient: await getPatient(database, patientId),
     scores: await listScores(database, patientId),
     draft: await findDraft<ScoreFormValues>(database, createDraftKey(patientId, scoreId)),
   }));
   if (!query.data) return <QueryFallbackScreen query={query} onBack={navigation.goBack} />;
-  const { scores, draft } = query.data;
+  const { patient, scores, draft } = query.data;
   return (
     <ScoreForm
-      patientId={patientId}
+      patient={patient}
       score={scores.find((score) => score.id === scoreId) ?? null}
       defaultScale={scores.at(-1)?.scale ?? 'PHQ-9'}
       draft={draft}
