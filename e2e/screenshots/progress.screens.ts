@@ -5,6 +5,7 @@ import { captureState } from './captureState';
 async function openProgress(preview: Preview, fullName: string) {
   await preview.openPatient(fullName);
   await preview.getControl('radio', 'Progress').click();
+  await preview.getControl('button', 'Add a score').waitFor();
 }
 
 test('progress: chart and score form', async ({ preview }) => {
