@@ -63,6 +63,7 @@ test('restored draft and failed reload', async ({ preview }) => {
   await preview.pressButton('Cancel');
   await preview.pressButton('Keep as draft');
   await preview.pressButton('Edit');
+  await preview.getText('Your unsaved changes were restored.').waitFor();
   await captureState(preview, 'patient-form-restored');
   await preview.pressButton('Cancel');
   await preview.setPanelCheckbox('Reads fail', true);

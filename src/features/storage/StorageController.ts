@@ -28,7 +28,12 @@ export class StorageController {
   private openCount = 0;
   private lastTransition: Promise<unknown> = Promise.resolve();
 
-  constructor(private readonly services: StorageServices) {}
+  constructor(private readonly services: StorageServices) {
+    // gcTime spares a query that is still reloading, and a form reopened meanwhile would start from its old result.
+    this.queryClient.getQueryCache().subscribe(({ type, query }) => {
+      if (type === 'observerRemoved' && query.getObserversCount() === 0) void query.cancel({ revert: true });
+    });
+  }
 
   readonly getState = (): StorageState => this.state;
 
