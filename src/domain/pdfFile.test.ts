@@ -6,6 +6,8 @@ const TRAILER = 'trailer <<>>\nstartxref\n9\n%%EOF\n';
 it.each([
   ['a whole file', BODY + TRAILER, null],
   ['data before the header and after the trailer', `From: scanner\n${BODY}${TRAILER}\0\0\0`, null],
+  ['a file that is padded with zeros', BODY + TRAILER + '\0'.repeat(40_000), null],
+  ['a download whose end is still zeros', BODY + '\0'.repeat(40_000), 'truncated'],
   ['no bytes', '', 'empty'],
   ['another format', '<html></html>', 'notPdf'],
   ['a file without its trailer', BODY, 'truncated'],

@@ -10,7 +10,10 @@ const HEADER_SEARCH_BYTE_COUNT = 1024;
 const TRAILER_SEARCH_BYTE_COUNT = 16 * 1024;
 
 function hasTrailer(bytes: Uint8Array): boolean {
-  const tail = String.fromCharCode(...bytes.subarray(-TRAILER_SEARCH_BYTE_COUNT));
+  // Some programs write their whole buffer, which pads the file with zeros.
+  let endOffset = bytes.length;
+  while (bytes[endOffset - 1] === 0) endOffset--;
+  const tail = String.fromCharCode(...bytes.subarray(0, endOffset).subarray(-TRAILER_SEARCH_BYTE_COUNT));
   const trailerOffset = Math.max(...['trailer', 'startxref', '%%EOF'].map((word) => tail.lastIndexOf(word)));
   // A linearized or updated file also has a trailer in the middle, which objects follow.
   return trailerOffset !== -1 && !/\d+ \d+ obj/.test(tail.slice(trailerOffset));

@@ -6,6 +6,7 @@ import type { Paragraph } from './paragraphs';
 export interface Annotation {
   subtype: string;
   rect: [number, number, number, number];
+  annotationFlags?: number;
   hidden?: boolean;
   password?: boolean;
   fieldType?: string;
@@ -16,6 +17,7 @@ export interface Annotation {
   /** The lines that the annotation draws. */
   textContent?: string[];
   contentsObj?: { str: string };
+  richText?: { str: string } | null;
 }
 
 /** Text that a person added to the page: a field's value, typed text or a comment. */
@@ -24,7 +26,18 @@ export interface AddedText extends Paragraph {
   isField: boolean;
 }
 
-const COMMENT_SUBTYPES = ['Text', 'Highlight', 'Underline', 'StrikeOut', 'Squiggly', 'Caret'];
+const COMMENT_SUBTYPES = [
+  'Text',
+  'Highlight',
+  'Underline',
+  'StrikeOut',
+  'Squiggly',
+  'Caret',
+  'Square',
+  'Circle',
+  'Ink',
+];
+const HIDDEN_FLAG = 0b10;
 const BLANK_OR_LABEL = /:$|__|\.{4}|……/;
 // A taller box is an area for a long answer, below its label.
 const MAX_INLINE_HEIGHT_EM = 4;
@@ -47,10 +60,11 @@ function readFieldValue(field: Annotation): string {
 }
 
 function readAnnotationText(annotation: Annotation): string {
-  const { subtype, contentsObj, textContent = [] } = annotation;
+  const { subtype, annotationFlags = 0, contentsObj, richText, textContent = [] } = annotation;
+  if (annotationFlags & HIDDEN_FLAG) return '';
   if (subtype === 'Widget') return readFieldValue(annotation);
-  if (subtype === 'FreeText') return contentsObj?.str.trim() || textContent.join('\n');
-  return COMMENT_SUBTYPES.includes(subtype) ? (contentsObj?.str ?? '') : '';
+  if (subtype !== 'FreeText' && !COMMENT_SUBTYPES.includes(subtype)) return '';
+  return contentsObj?.str.trim() || richText?.str || textContent.join('\n');
 }
 
 /** Returns the added text from top to bottom, in the reading coordinates of text at `angleDegrees`. */

@@ -1,5 +1,7 @@
 import type { Fragment } from './fragments';
 
+export const LOWER_CASE_START = /^\p{Ll}/u;
+
 const COMBINING_MARKS: Record<string, string> = {
   '`': '\u0300',
   '´': '\u0301',
@@ -23,6 +25,8 @@ const PRESENTATION_FORMS = /[\u2F00-\u2FD5\uFB00-\uFDFF\uFE10-\uFE19\uFE30-\uFE4
 const CONTROL_CHARACTERS = /[\0-\x08\x0B-\x1F\x7F-\x9F\u00AD\uFEFF]/g;
 // Word writes the bullets of the Symbol and Wingdings fonts as private-use characters.
 const PRIVATE_USE_BULLETS = /[\uF0A7\uF0B7\uF0D8]/g;
+// pdf.js reverses the two letters of a lam-alef ligature. After an alef that is evident, as no word has two in a row.
+const REVERSED_LAM_ALEF = /\u0627([\u0622\u0623\u0625\u0627])\u0644/g;
 const UNSPACED_CHARACTER = /^[\u2E80-\u9FFF\uF900-\uFAFF\uFE10-\uFE48\uFF00-\uFFEF]$/;
 const MIN_ACCENT_OVERLAP_EM = 0.1;
 
@@ -36,7 +40,8 @@ export function normalizeCharacters(text: string): string {
     .replace(CONTROL_CHARACTERS, '')
     .replace(PRIVATE_USE_BULLETS, '•')
     .replace(PRESENTATION_FORMS, (forms) => forms.normalize('NFKC'))
-    .normalize('NFC');
+    .normalize('NFC')
+    .replace(REVERSED_LAM_ALEF, '\u0627\u0644$1');
 }
 
 /** TeX draws an accent and then moves back to draw its letter, or the reverse. This joins the two. */

@@ -47,6 +47,39 @@ describe('reading order', () => {
     expect(composePageText(items, [])).toBe('Left 1\nLeft 2\n\nRight 1\nRight 2');
   });
 
+  it('separates two columns of prose that are drawn row by row', () => {
+    const leftLines = Array.from({ length: 3 }, () => 'worry keeps her awake at night and');
+    const rightLines = Array.from({ length: 3 }, () => 'therapy continues each week since');
+    const items = [...buildColumn(leftLines), ...buildColumn(rightLines, 200)].sort(
+      (first, second) => second.transform[5] - first.transform[5],
+    );
+
+    expect(composePageText(items, [])).toBe([...leftLines, ...rightLines].join(' '));
+  });
+
+  it('keeps the rows of a table whose cells are sentences', () => {
+    const items = [700, 688, 676].flatMap((y) => [
+      buildItem('Worry keeps her awake at night', 0, y),
+      buildItem('Practice slow breathing in bed', 200, y),
+    ]);
+
+    expect(composePageText(items, []).split('\n')).toEqual(
+      Array(3).fill('Worry keeps her awake at night Practice slow breathing in bed'),
+    );
+  });
+
+  it('puts values that are drawn after all the labels beside them', () => {
+    const items = [...buildColumn(['Name:', 'Diagnosis:']), ...buildColumn(['Ana', 'Insomnia'], 100)];
+
+    expect(composePageText(items, [])).toBe('Name: Ana\nDiagnosis: Insomnia');
+  });
+
+  it('keeps two columns of labels apart', () => {
+    const items = [...buildColumn(['Name:', 'Phone:']), ...buildColumn(['Date:', 'City:'], 100)];
+
+    expect(composePageText(items, [])).toBe('Name:\nPhone:\n\nDate:\nCity:');
+  });
+
   it('reads a table row by row', () => {
     const items = [
       buildItem('PHQ-9', 0, 700),
@@ -157,6 +190,7 @@ describe('characters', () => {
     ['a\u0000b', 'ab'],
     ['it´s', 'it´s'],
     ['R E P O R T', 'REPORT'],
+    ['االكتئاب', 'الاكتئاب'],
     ['חרדה )קלה(', 'חרדה (קלה)'],
   ])('reads %j as %j', (text, expectedText) => {
     expect(composePageText([buildItem(text, 0, 700)], [])).toBe(expectedText);
@@ -194,6 +228,16 @@ describe('fields and annotations', () => {
     ['nothing for a hidden field', { fieldValue: 'internal', hidden: true }, 'Answer:'],
   ])('reads %s', (_description, field, expectedText) => {
     expect(composePageText([buildItem('Answer:', 0, 700)], [buildField(field)])).toBe(expectedText);
+  });
+
+  it.each<[string, Partial<Annotation>, string]>([
+    ['typed text that exists only as rich text', { richText: { str: 'Ask again' } }, 'Ask again'],
+    ['the comment of a shape', { subtype: 'Square', contentsObj: { str: 'Ask again' } }, 'Ask again'],
+    ['nothing for hidden typed text', { annotationFlags: 2, contentsObj: { str: 'Ask again' } }, ''],
+  ])('reads %s', (_description, overrides, expectedText) => {
+    const annotation: Annotation = { subtype: 'FreeText', rect: [0, 697, 100, 711], ...overrides };
+
+    expect(composePageText([], [annotation])).toBe(expectedText);
   });
 
   it('puts a long answer below its question', () => {

@@ -7,6 +7,7 @@ import {
   type Annotation,
 } from './annotations';
 import { normalizeCharacters } from './characters';
+import { separateColumns } from './columns';
 import { createFragments, type Fragment } from './fragments';
 import { createLines } from './lines';
 import { createParagraphs, type Paragraph } from './paragraphs';
@@ -17,7 +18,7 @@ function countCharacters(fragments: readonly Fragment[]): number {
 }
 
 function layOutText(fragments: readonly Fragment[], addedTexts: readonly AddedText[]): Paragraph[] {
-  const lines = createLines(fragments);
+  const lines = separateColumns(createLines(fragments));
   const separateTexts: AddedText[] = [];
   for (const addedText of addedTexts) if (!addToLabelLine(addedText, lines)) separateTexts.push(addedText);
   const paragraphs = createParagraphs(orderBlocks(lines));
@@ -37,5 +38,6 @@ export function composePageText(items: readonly TextItem[], annotations: readonl
   return normalizeCharacters(paragraphs.map(({ text }) => text).join('\n\n'))
     .replace(/ {2,}/g, ' ')
     .replace(/^ | $/gm, '')
+    .replace(/\n{3,}/g, '\n\n')
     .trim();
 }

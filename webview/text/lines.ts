@@ -10,6 +10,9 @@ export interface Line {
   fontSize: number;
 }
 
+/** A narrower line ended by choice, not because the next word did not fit. */
+export const MIN_WRAPPED_WIDTH_EM = 14;
+const MAX_LABEL_GAP_EM = 12;
 // Narrower than the gutter between two columns.
 const MAX_WORD_GAP_EM = 0.6;
 const OVERPRINT_OFFSET_EM = 0.1;
@@ -72,13 +75,31 @@ function areParts(first: Line, second: Line): boolean {
   );
 }
 
+/** A flattened form draws all its labels and then all its values. Both are narrower than a column's lines. */
+function isValueOf(label: Line, value: Line): boolean {
+  const { fontSize } = label;
+  return (
+    Math.abs(label.baseline - value.baseline) < fontSize / 2 &&
+    value.left > label.right &&
+    value.left - label.right < MAX_LABEL_GAP_EM * fontSize &&
+    value.right - value.left < MIN_WRAPPED_WIDTH_EM * fontSize &&
+    label.fragments.some(
+      ({ text, left, right }) =>
+        right === label.right && text.endsWith(':') && right - left < MIN_WRAPPED_WIDTH_EM * fontSize,
+    ) &&
+    !value.fragments.some(({ text }) => text.endsWith(':'))
+  );
+}
+
 /** Returns lines in drawing order. A part that is drawn later, such as a word in another font, joins its line. */
 export function createLines(fragments: readonly Fragment[]): Line[] {
   const lines: Line[] = [];
   for (const part of groupConsecutiveFragments(fragments)) {
     // Vertical writing can be drawn one character at a time, beside the characters of the next column.
     const isStacked = part.fragments.length === 1 && isUnspacedCharacter(part.fragments[0]?.text ?? '');
-    const line = isStacked ? undefined : lines.find((candidate) => areParts(candidate, part));
+    const line = isStacked
+      ? undefined
+      : lines.find((candidate) => areParts(candidate, part) || isValueOf(candidate, part));
     if (line) part.fragments.forEach((fragment) => addFragment(line, fragment));
     else lines.push(part);
   }

@@ -1,5 +1,5 @@
-import { isUnspacedCharacter } from './characters';
-import { getHorizontalGap, type Line } from './lines';
+import { isUnspacedCharacter, LOWER_CASE_START } from './characters';
+import { getHorizontalGap, MIN_WRAPPED_WIDTH_EM, type Line } from './lines';
 import { getLineText } from './lineText';
 import type { Block } from './readingOrder';
 
@@ -16,9 +16,7 @@ interface PlacedLine extends Line {
 }
 
 const LINE_END_HYPHEN = /\p{L}[-\u2010\u00AD]$/u;
-const LOWER_CASE_START = /^\p{Ll}/u;
 const LIST_MARKER = /^(?:[•◦▪●○■☑*–—\uF000-\uF0FF-]|\(?(?:\d{1,2}|\p{L})[.)]\s)/u;
-const MIN_WRAPPED_WIDTH_EM = 14;
 const MIN_CELL_GAP_EM = 1.5;
 
 /** The lower quartile of the distances between baselines, in units of the font size. */
