@@ -1,12 +1,15 @@
 import { parseCalendarDate, type CalendarDate } from '../calendarDate';
 import type { Formatter } from '../formatter';
 import { formatTotalChange, getScoreBand, type ScoreSeries } from '../score';
-import { CHART_FONT_SIZE, layOutScoreChart, type ChartTextPosition } from '../scoreChart';
+import { CHART_FONT_SIZE, layOutScoreChart, type ChartBand, type ChartTextPosition } from '../scoreChart';
 import { markup, type Markup } from './markup';
 
 // The chart spans the 482 pt between the margins, which makes its text about 8 pt.
 const CHART_WIDTH = 660;
 const CHART_HEIGHT = 170;
+// Unlike a phone, a page has room for the band names in a column beside the plot.
+const BAND_LABEL_WIDTH = 76;
+const BAND_LABEL_GAP = 8;
 
 function formatScoreDate(date: CalendarDate, formatter: Formatter): string {
   return formatter.formatDate(parseCalendarDate(date), 'medium');
@@ -16,15 +19,19 @@ function renderChartText({ x, y, textAnchor }: ChartTextPosition, text: string |
   return markup`<text x="${x}" y="${y}" text-anchor="${textAnchor}">${text}</text>`;
 }
 
+function renderBandLabel({ label, rectangle: { x, y, width, height } }: ChartBand): Markup {
+  return markup`<text x="${x + width + BAND_LABEL_GAP}" y="${y + height / 2}" dominant-baseline="central">${label}</text>`;
+}
+
 function renderChart(series: ScoreSeries, formatter: Formatter): Markup {
-  const chart = layOutScoreChart(series, CHART_WIDTH, CHART_HEIGHT);
+  const chart = layOutScoreChart(series, CHART_WIDTH - BAND_LABEL_WIDTH, CHART_HEIGHT);
   const shadedAreas = chart.bands.filter((band) => band.isShaded).map((band) => band.rectangle);
   return markup`<svg class="chart" width="100%" viewBox="0 0 ${CHART_WIDTH} ${CHART_HEIGHT}" font-size="${CHART_FONT_SIZE}">
     <g class="chart-bands">
       ${shadedAreas.map(({ x, y, width, height }) => markup`<rect x="${x}" y="${y}" width="${width}" height="${height}"/>`)}
     </g>
     <g class="chart-labels">
-      ${chart.bands.map((band) => renderChartText(band.labelPosition, band.label))}
+      ${chart.bands.map(renderBandLabel)}
       ${chart.totalTicks.map((tick) => renderChartText(tick.position, tick.total))}
       ${chart.dateTicks.map((tick) => renderChartText(tick.position, formatScoreDate(tick.date, formatter)))}
     </g>
