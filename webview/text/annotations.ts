@@ -9,6 +9,7 @@ export interface Annotation {
   annotationFlags?: number;
   hidden?: boolean;
   password?: boolean;
+  pushButton?: boolean;
   fieldType?: string;
   fieldValue?: string | string[] | null;
   options?: { exportValue: string; displayValue: string }[];
@@ -37,6 +38,8 @@ const COMMENT_SUBTYPES = [
   'Circle',
   'Ink',
 ];
+const CHECKED_BOX = '☑';
+const UNCHECKED_BOX = '☐';
 const HIDDEN_FLAG = 0b10;
 const BLANK_OR_LABEL = /:$|__|\.{4}|……/;
 // A taller box is an area for a long answer, below its label.
@@ -44,11 +47,11 @@ const MAX_INLINE_HEIGHT_EM = 4;
 
 function readFieldValue(field: Annotation): string {
   const { fieldType, fieldValue, options = [], textContent = [] } = field;
-  if (field.hidden || field.password) return '';
+  if (field.hidden || field.password || field.pushButton) return '';
   if (fieldType === 'Btn') {
     const isChecked =
       fieldValue && fieldValue !== 'Off' && fieldValue === (field.exportValue ?? field.buttonValue);
-    return isChecked ? '☑' : '';
+    return isChecked ? CHECKED_BOX : UNCHECKED_BOX;
   }
   const values = [fieldValue ?? []].flat();
   if (fieldType === 'Ch') {
@@ -67,6 +70,15 @@ function readAnnotationText(annotation: Annotation): string {
   return contentsObj?.str.trim() || richText?.str || textContent.join('\n');
 }
 
+/** An unchecked box matters only beside a checked one, where "Yes ☑ No" could be read as either answer. */
+function isInformative({ text, top, bottom }: AddedText, addedTexts: readonly AddedText[]): boolean {
+  if (text !== UNCHECKED_BOX) return text !== '';
+  const middle = (top + bottom) / 2;
+  return addedTexts.some(
+    (other) => other.text === CHECKED_BOX && other.top < middle && other.bottom > middle,
+  );
+}
+
 /** Returns the added text from top to bottom, in the reading coordinates of text at `angleDegrees`. */
 export function listAddedTexts(annotations: readonly Annotation[], angleDegrees: number): AddedText[] {
   return annotations
@@ -83,7 +95,7 @@ export function listAddedTexts(annotations: readonly Annotation[], angleDegrees:
         isField: annotation.subtype === 'Widget',
       };
     })
-    .filter(({ text }) => text !== '')
+    .filter((addedText, _index, addedTexts) => isInformative(addedText, addedTexts))
     .sort((first, second) => first.top - second.top);
 }
 

@@ -240,6 +240,16 @@ describe('fields and annotations', () => {
     expect(composePageText([], [annotation])).toBe(expectedText);
   });
 
+  it('shows the unchecked box beside a checked one', () => {
+    const items = [buildItem('Yes', 15, 700), buildItem('No', 115, 700)];
+    const fields = [
+      buildField({ fieldType: 'Btn', rect: [0, 698, 10, 708], fieldValue: 'no', buttonValue: 'yes' }),
+      buildField({ fieldType: 'Btn', rect: [100, 698, 110, 708], fieldValue: 'no', buttonValue: 'no' }),
+    ];
+
+    expect(composePageText(items, fields)).toBe('☐ Yes ☑ No');
+  });
+
   it('puts a long answer below its question', () => {
     const items = [buildItem('Reason', 0, 700), buildItem('Goals', 0, 600)];
     const field = buildField({ rect: [0, 620, 300, 690], fieldValue: 'Worry\rPoor sleep' });

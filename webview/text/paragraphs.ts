@@ -16,7 +16,7 @@ interface PlacedLine extends Line {
 }
 
 const LINE_END_HYPHEN = /\p{L}[-\u2010\u00AD]$/u;
-const LIST_MARKER = /^(?:[•◦▪●○■☑*–—\uF000-\uF0FF-]|\(?(?:\d{1,2}|\p{L})[.)]\s)/u;
+const LIST_MARKER = /^(?:[•◦▪●○■☐☑*–—\uF000-\uF0FF-]|\(?(?:\d{1,2}|\p{L})[.)]\s)/u;
 const MIN_CELL_GAP_EM = 1.5;
 
 /** The lower quartile of the distances between baselines, in units of the font size. */
