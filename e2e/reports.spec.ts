@@ -73,3 +73,16 @@ test('the PDF endpoint loads nothing that the HTML refers to', async ({ request,
   expect(response.status()).toBe(200);
   expect(requestedPaths).toEqual([]);
 });
+
+test('shows "No sessions in range" on a small phone without a scroll', async ({ preview }) => {
+  await preview.openApp();
+  await preview.selectPanelOption('Size', '320 × 568');
+  await preview.openPatient('Helena Duarte');
+  await preview.pressButton('Export report');
+  await preview.pressButton(/^Dates/);
+  await preview.getControl('radio', 'Custom dates').click();
+
+  await preview.pickDate(/^To,/, '2020-01-01');
+
+  await expect(preview.getText('No sessions in range')).toBeInViewport({ ratio: 1 });
+});

@@ -46,6 +46,7 @@ export function ReportExportScreen({ navigation, route }: ScreenProps<'ReportExp
     if (report === null)
       return (
         <EmptyState
+          isInline
           icon={CalendarX}
           title="No sessions in range"
           message={describeEmptyPeriod(type, period)}
@@ -89,6 +90,7 @@ export function ReportExportScreen({ navigation, route }: ScreenProps<'ReportExp
       onBack={navigation.goBack}
       panel={panel}
       footer={<DeliveryFooter onDeliver={exportReport} />}
+      isEmpty={report === null}
     >
       {renderPreview()}
     </ReportLayout>
