@@ -31,6 +31,12 @@ async function pickFile(platform: 'ios' | 'android') {
   return file;
 }
 
+it('asks iOS for a copy of the file', async () => {
+  await pickFile('ios');
+
+  expect(pick).toHaveBeenLastCalledWith(expect.objectContaining({ mode: 'import' }));
+});
+
 it.each([
   ['ios', [PICKED_URIS.ios]],
   ['android', []],

@@ -51,9 +51,13 @@ function createPickedFile({ uri, name, size }: DocumentPickerResponse): PickedFi
 export const filePicker: FilePickerService = {
   async pickFiles({ kind, allowsMultiple }) {
     try {
-      return (await pick({ type: [PICKER_TYPES[kind]], allowMultiSelection: allowsMultiple })).map(
-        createPickedFile,
-      );
+      const responses = await pick({
+        // In 'open' mode iOS returns the user's original, which createPickedFile would move or delete.
+        mode: 'import',
+        type: [PICKER_TYPES[kind]],
+        allowMultiSelection: allowsMultiple,
+      });
+      return responses.map(createPickedFile);
     } catch (error) {
       if (isCancellation(error)) return [];
       throw error;
