@@ -1,3 +1,4 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
 import { toHex } from '@exodus/bytes/hex.js';
 import type { FileService } from '../src/services/FileService';
 
@@ -19,12 +20,16 @@ export class FakeFileService implements FileService {
     return bytes;
   }
 
+  async readBase64(uri: string): Promise<string> {
+    return toBase64(await this.readBytes(uri));
+  }
+
   async getByteCount(uri: string): Promise<number> {
     return (await this.readBytes(uri)).length;
   }
 
   async computeHash(bytes: Uint8Array): Promise<string> {
-    return toHex(new Uint8Array(await crypto.subtle.digest('SHA-256', new Uint8Array(bytes))));
+    return toHex(new Uint8Array(await crypto.subtle.digest('SHA-256', bytes as Uint8Array<ArrayBuffer>)));
   }
 
   async deleteTemporaryFile(uri: string): Promise<void> {

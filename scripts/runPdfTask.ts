@@ -3,6 +3,7 @@ import { loadPdfPage } from '../src/device/loadPdfPage';
 import {
   createNextRequest,
   isFinalEvent,
+  serializeRequest,
   type PdfEvent,
   type PdfRequest,
   type PdfTask,
@@ -12,7 +13,7 @@ import {
 export function sendPdfRequest(page: Page, request: PdfRequest): Promise<unknown> {
   return page.evaluate(
     (data) => document.dispatchEvent(new MessageEvent('message', { data })),
-    JSON.stringify(request),
+    serializeRequest(request),
   );
 }
 
@@ -29,7 +30,7 @@ export function runPdfTask(
       onEvent?.(event);
       if (isFinalEvent(event)) resolve(event);
       if (event.type === 'ready')
-        sendPdfRequest(page, createNextRequest(bytes, event.receivedByteCount, task)).catch(reject);
+        sendPdfRequest(page, createNextRequest({ bytes }, event.receivedByteCount, task)).catch(reject);
     }
 
     async function loadPage(): Promise<void> {

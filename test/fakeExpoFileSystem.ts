@@ -58,6 +58,10 @@ export class File extends Entry {
     writeFileSync(this.path, bytes);
   }
 
+  async base64() {
+    return readFileSync(this.path, 'base64');
+  }
+
   async bytes() {
     return new Uint8Array(readFileSync(this.path));
   }

@@ -38,6 +38,10 @@ it('reads back a temporary file', async () => {
   expect(await files.readBytes(uri)).toEqual(new Uint8Array([1, 2]));
 });
 
+it('reads a file as base64', async () => {
+  expect(await files.readBase64(addFile('Library/Caches/import'))).toBe('Y29udGVudA==');
+});
+
 it('deletes a temporary file with its directory, and tolerates a second call', async () => {
   const uri = await files.writeTemporaryFile('Report.pdf', new Uint8Array(1));
 
@@ -82,10 +86,11 @@ it('deletes what the iOS picker left in its inbox after a kill', async () => {
   jest.replaceProperty(Platform, 'OS', 'ios');
   addFile(INBOX_FILE);
   addFile('tmp/WebKit/state');
+  addFile('Documents/Inbox/Referral.pdf');
 
   await files.deleteAllTemporaryFiles();
 
-  expect(listFiles()).toEqual(['tmp/WebKit/state']);
+  expect(listFiles()).toEqual(['Documents/Inbox/Referral.pdf', 'tmp/WebKit/state']);
 });
 
 it('hashes bytes with SHA-256', async () => {

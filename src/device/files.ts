@@ -40,6 +40,7 @@ export const files: FileService = {
     }
   },
   readBytes: (uri) => new File(uri).bytes(),
+  readBase64: (uri) => new File(uri).base64(),
   getByteCount: async (uri) => new File(uri).size,
   async computeHash(bytes) {
     const hash = await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>);

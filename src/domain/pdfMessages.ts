@@ -9,6 +9,12 @@ export const PDF_TIMEOUT_MS = 30_000;
 
 export type PdfTask = 'extract' | 'view';
 
+export interface PdfSource {
+  bytes: Uint8Array;
+  /** The same bytes, when native code has encoded them. Otherwise JavaScript encodes each chunk, which is slower. */
+  base64?: string;
+}
+
 export interface PdfContent {
   pageTexts: string[];
   /** The creation time in the file's metadata, in epoch milliseconds. */
@@ -36,9 +42,24 @@ export function isFinalEvent({ type }: PdfEvent): boolean {
   return type === 'extracted' || type === 'displayed' || type === 'refused';
 }
 
-/** Answers a 'ready' event with the next chunk of `bytes`, or with `task` once the page has them all. */
-export function createNextRequest(bytes: Uint8Array, receivedByteCount: number, task: PdfTask): PdfRequest {
-  if (receivedByteCount >= bytes.length) return { type: task };
-  const chunk = bytes.subarray(receivedByteCount, receivedByteCount + CHUNK_BYTE_COUNT);
-  return { type: 'appendChunk', base64: toBase64(chunk), totalByteCount: bytes.length };
+/** `startOffset` and `endOffset` are multiples of 3, so they fall between two groups of 4 base64 characters. */
+function encodeChunk({ bytes, base64 }: PdfSource, startOffset: number, endOffset: number): string {
+  return (
+    base64?.slice((startOffset / 3) * 4, (endOffset / 3) * 4) ??
+    toBase64(bytes.subarray(startOffset, endOffset))
+  );
+}
+
+/** Answers a 'ready' event with the next chunk of `source`, or with `task` once the page has every byte. */
+export function createNextRequest(source: PdfSource, receivedByteCount: number, task: PdfTask): PdfRequest {
+  const totalByteCount = source.bytes.length;
+  if (receivedByteCount >= totalByteCount) return { type: task };
+  const base64 = encodeChunk(source, receivedByteCount, receivedByteCount + CHUNK_BYTE_COUNT);
+  return { type: 'appendChunk', base64, totalByteCount };
+}
+
+/** Returns `request` as JSON. Base64 needs no escaping, so a chunk skips the scan that `JSON.stringify` would make. */
+export function serializeRequest(request: PdfRequest): string {
+  if (request.type !== 'appendChunk') return JSON.stringify(request);
+  return `{"type":"appendChunk","base64":"${request.base64}","totalByteCount":${request.totalByteCount}}`;
 }

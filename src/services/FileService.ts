@@ -3,6 +3,8 @@ export interface FileService {
   /** Writes `bytes` under `fileName` in a new temporary directory and returns the file's URI. */
   writeTemporaryFile(fileName: string, bytes: Uint8Array): Promise<string>;
   readBytes(uri: string): Promise<Uint8Array>;
+  /** Encodes in native code, which is much faster than Hermes. */
+  readBase64(uri: string): Promise<string>;
   getByteCount(uri: string): Promise<number>;
   /** Returns the SHA-256 digest of `bytes` in hexadecimal. */
   computeHash(bytes: Uint8Array): Promise<string>;

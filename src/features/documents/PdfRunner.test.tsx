@@ -15,7 +15,7 @@ function renderRunner() {
   render(
     <ServicesContext value={services}>
       <PdfRunner
-        bytes={new Uint8Array(1)}
+        source={{ bytes: new Uint8Array(1) }}
         task="view"
         label="Pages"
         onEvent={jest.fn()}

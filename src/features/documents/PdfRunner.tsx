@@ -11,8 +11,10 @@ import {
   createNextRequest,
   isFinalEvent,
   PDF_TIMEOUT_MS,
+  serializeRequest,
   type PdfEvent,
   type PdfRequest,
+  type PdfSource,
   type PdfTask,
 } from '../../domain/pdfMessages';
 import type { PdfWebViewHandle } from '../../services/PdfWebViewProps';
@@ -26,7 +28,7 @@ export interface PdfRunnerHandle {
 interface PdfRunnerProps {
   ref?: Ref<PdfRunnerHandle>;
   /** Give the component a new `key` to run another file or task. */
-  bytes: Uint8Array;
+  source: PdfSource;
   task: PdfTask;
   label: string;
   onEvent: (event: PdfEvent) => void;
@@ -35,7 +37,7 @@ interface PdfRunnerProps {
 }
 
 /** Mounts the pdf.js page, sends it a file and runs one task. Unmounting cancels the task. */
-export function PdfRunner({ ref, bytes, task, label, onEvent, onFailure }: PdfRunnerProps): ReactNode {
+export function PdfRunner({ ref, source, task, label, onEvent, onFailure }: PdfRunnerProps): ReactNode {
   const { PdfWebView, appLifecycle } = useServices();
   const webViewRef = useRef<PdfWebViewHandle>(null);
   const [eventCount, setEventCount] = useState(0);
@@ -52,7 +54,7 @@ export function PdfRunner({ ref, bytes, task, label, onEvent, onFailure }: PdfRu
   }, [eventCount, isFinished, appStatus]);
 
   function sendRequest(request: PdfRequest): void {
-    webViewRef.current?.postMessage(JSON.stringify(request));
+    webViewRef.current?.postMessage(serializeRequest(request));
   }
   useImperativeHandle(ref, () => ({ sendRequest }));
 
@@ -60,7 +62,7 @@ export function PdfRunner({ ref, bytes, task, label, onEvent, onFailure }: PdfRu
     const event = JSON.parse(message) as PdfEvent;
     setEventCount((count) => count + 1);
     if (isFinalEvent(event)) setIsFinished(true);
-    if (event.type === 'ready') sendRequest(createNextRequest(bytes, event.receivedByteCount, task));
+    if (event.type === 'ready') sendRequest(createNextRequest(source, event.receivedByteCount, task));
     else onEvent(event);
   }
 

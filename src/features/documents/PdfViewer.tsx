@@ -56,7 +56,7 @@ function ViewerAttempt({ bytes, label, onRetry }: PdfViewerProps & { onRetry: ()
       <Column isFlexible>
         <PdfRunner
           ref={runnerRef}
-          bytes={bytes}
+          source={{ bytes }}
           task="view"
           label={label}
           onEvent={handleEvent}

@@ -78,7 +78,7 @@ export function FileImport({ file, queue, patientId, header, onFinish }: FileImp
     <ScrollScreen header={header}>
       <ReadingProgress
         fileName={file.name}
-        bytes={pdf?.bytes ?? null}
+        source={pdf}
         onExtracted={(content) => setReading({ status: 'finished', content })}
         onRefused={onFinish}
         onFailure={() => setReading({ status: 'failed' })}

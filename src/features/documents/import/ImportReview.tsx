@@ -84,7 +84,8 @@ function ReviewForm(props: ReviewFormProps): ReactNode {
       id: random.createId(),
       patientId: patient?.id ?? null,
       ...details,
-      ...pdf,
+      bytes: pdf.bytes,
+      contentHash: pdf.contentHash,
       pageTexts,
     };
     if (!(await executeWrite((database, now) => insertDocument(database, newDocument, now)))) return;

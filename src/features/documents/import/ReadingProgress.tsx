@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PdfRefusal } from '../../../domain/pdfFile';
-import type { PdfContent, PdfEvent } from '../../../domain/pdfMessages';
+import type { PdfContent, PdfEvent, PdfSource } from '../../../domain/pdfMessages';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { Row } from '../../../ui/Layout';
@@ -13,7 +13,7 @@ import { PdfRunner } from '../PdfRunner';
 interface ReadingProgressProps {
   fileName: string;
   /** Null while the file is still being copied. */
-  bytes: Uint8Array | null;
+  source: PdfSource | null;
   onExtracted: (content: PdfContent) => void;
   onRefused: (refusal: PdfRefusal) => void;
   onFailure: () => void;
@@ -22,7 +22,7 @@ interface ReadingProgressProps {
 
 /** Extracts the text in a hidden WebView, and shows the page that is being read. */
 export function ReadingProgress(props: ReadingProgressProps): ReactNode {
-  const { fileName, bytes, onExtracted, onRefused, onFailure, onCancel } = props;
+  const { fileName, source, onExtracted, onRefused, onFailure, onCancel } = props;
   const [progress, setProgress] = useState({ label: 'Opening…', fraction: 0 });
 
   function handleEvent(event: PdfEvent): void {
@@ -49,10 +49,10 @@ export function ReadingProgress(props: ReadingProgressProps): ReactNode {
       <Text variant="caption" color="textSecondary" isTabular>
         {progress.label}
       </Text>
-      {bytes && (
+      {source && (
         <View aria-hidden style={styles.hiddenPage}>
           <PdfRunner
-            bytes={bytes}
+            source={source}
             task="extract"
             label="PDF reader"
             onEvent={handleEvent}

@@ -14,12 +14,16 @@ async function createPickedFile(bytes: Uint8Array, byteCount: number | null) {
   return { files, file };
 }
 
-it('returns the bytes with their SHA-256 hash, and deletes the copy', async () => {
+it('returns the bytes with their base64 and SHA-256 hash, and deletes the copy', async () => {
   const bytes = new TextEncoder().encode('%PDF-1.7 %%EOF');
   const { files, file } = await createPickedFile(bytes, bytes.length);
 
   expect(await loadPickedPdf(files, file)).toEqual({
-    pdf: { bytes, contentHash: '12f38dcc70f1e40c3cc032d4d4493938b6b36922b89c67450fc638a1986d4242' },
+    pdf: {
+      bytes,
+      base64: 'JVBERi0xLjcgJSVFT0Y=',
+      contentHash: '12f38dcc70f1e40c3cc032d4d4493938b6b36922b89c67450fc638a1986d4242',
+    },
   });
   expect(files.bytesByUri.size).toBe(0);
 });

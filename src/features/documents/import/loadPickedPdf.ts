@@ -6,6 +6,7 @@ import type { ImportRefusal } from './importOutcome';
 
 export interface LoadedPdf {
   bytes: Uint8Array;
+  base64: string;
   contentHash: string;
 }
 
@@ -22,7 +23,9 @@ async function readPickedPdf(files: FileService, file: PickedFile): Promise<Load
 
   const bytes = await files.readBytes(uri);
   const refusal = checkPdfBytes(bytes);
-  return refusal ? { refusal } : { pdf: { bytes, contentHash: await files.computeHash(bytes) } };
+  if (refusal) return { refusal };
+  const [base64, contentHash] = await Promise.all([files.readBase64(uri), files.computeHash(bytes)]);
+  return { pdf: { bytes, base64, contentHash } };
 }
 
 /** Reads a picked file into memory and deletes its unencrypted copies. Never rejects. */
