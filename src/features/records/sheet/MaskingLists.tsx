@@ -10,18 +10,20 @@ import { Button } from '../../../ui/Button';
 import { CardGroup, SectionTitle } from '../../../ui/Card';
 import { Chip } from '../../../ui/Chip';
 import { Row } from '../../../ui/Layout';
-import { ListRow } from '../../../ui/ListRow';
+import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/tokens';
 import type { SheetForm } from './sheetForm';
+
+interface HiddenItem {
+  placeholder: string;
+  title: string;
+}
 
 // A long note can hide well over a hundred items, whose rows would delay the opening of the sheet.
 const INITIAL_ITEM_COUNT = 12;
 
 /** Lists each placeholder that is still in the text, with every spelling that it replaced. */
-function listHiddenItems({
-  maskedText,
-  replacements,
-}: MaskingResult): { placeholder: string; title: string }[] {
+function listHiddenItems({ maskedText, replacements }: MaskingResult): HiddenItem[] {
   const placeholders = [...new Set(replacements.map(({ placeholder }) => placeholder))];
   return placeholders
     .filter((placeholder) => maskedText.includes(placeholder))
@@ -31,6 +33,34 @@ function listHiddenItems({
       );
       return { placeholder, title: [...new Set(originalTexts)].join(', ') };
     });
+}
+
+/** Not a `ListRow`, whose badge and button would leave a narrow screen no room for the title. */
+function HiddenItemRow({
+  item: { placeholder, title },
+  onUndo,
+}: {
+  item: HiddenItem;
+  onUndo: () => void;
+}): ReactNode {
+  return (
+    <Row style={styles.row}>
+      <Row isWrapping style={styles.texts}>
+        <Text style={styles.title}>{title}</Text>
+        <Badge label={placeholder} tone="primary" />
+      </Row>
+      {placeholder !== PATIENT_PLACEHOLDER && (
+        <Button
+          label="Undo"
+          accessibilityLabel={`Undo ${placeholder}`}
+          variant="plain"
+          isCompact
+          style={styles.undo}
+          onPress={onUndo}
+        />
+      )}
+    </Row>
+  );
 }
 
 /** What could still be hidden, and what was. */
@@ -67,23 +97,11 @@ export function MaskingLists({ sheetForm: { form, updateMasking } }: { sheetForm
         <>
           <SectionTitle>Hidden for you</SectionTitle>
           <CardGroup>
-            {visibleItems.map(({ placeholder, title }) => (
-              <ListRow
-                key={placeholder}
-                title={title}
-                value={<Badge label={placeholder} tone="primary" />}
-                trailing={
-                  placeholder !== PATIENT_PLACEHOLDER && (
-                    <Button
-                      label="Undo"
-                      accessibilityLabel={`Undo ${placeholder}`}
-                      variant="plain"
-                      isCompact
-                      style={styles.undo}
-                      onPress={() => updateMasking(undoReplacement(masking, placeholder))}
-                    />
-                  )
-                }
+            {visibleItems.map((item) => (
+              <HiddenItemRow
+                key={item.placeholder}
+                item={item}
+                onUndo={() => updateMasking(undoReplacement(masking, item.placeholder))}
               />
             ))}
           </CardGroup>
@@ -101,6 +119,9 @@ export function MaskingLists({ sheetForm: { form, updateMasking } }: { sheetForm
 }
 
 const styles = StyleSheet.create({
+  row: { minHeight: 52, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  texts: { flex: 1, justifyContent: 'space-between' },
+  title: { maxWidth: '100%' },
   // Keeps a row with this button as tall as a row without it.
   undo: { marginVertical: -SPACING.sm },
 });
