@@ -34,6 +34,10 @@ describe('readSpreadsheet', () => {
     expect(readCells(Buffer.from('Nome\nJosé Muñoz', 'latin1'))).toEqual([['Nome'], ['José Muñoz']]);
   });
 
+  it('decodes a Windows-1252 list whose only accent is its last byte', () => {
+    expect(readCells(Buffer.from('Nome\nJosé', 'latin1'))).toEqual([['Nome'], ['José']]);
+  });
+
   it('decodes the curly apostrophe and the euro sign of Windows-1252', () => {
     const bytes = Buffer.from('Name,Fee\nSean O\x92Brien and the others,\x8060', 'latin1');
 
