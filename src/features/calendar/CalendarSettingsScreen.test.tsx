@@ -141,6 +141,19 @@ describe('the editor’s switch', () => {
 
     await waitFor(async () => expect(await findCalendarSwitch()).not.toBeChecked());
   });
+
+  it('is no unsaved change after sync has turned it off', async () => {
+    const { services } = await renderAppWithSync();
+    await openTimelineEntry();
+    await findCalendarSwitch();
+    services.calendar.deleteEventExternally('event-1');
+    await simulateBackground(services, 1_000);
+    await waitFor(async () => expect(await findCalendarSwitch()).not.toBeChecked());
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'New session' })).toBeOnTheScreen();
+  });
 });
 
 describe('after a restore', () => {

@@ -17,17 +17,6 @@ interface CalendarSwitchRowProps {
   session: Session | null;
 }
 
-/** Calendar sync and its setup change the stored switch without restarting the editor. */
-function useStoredSwitchChanges({ form, session }: CalendarSwitchRowProps): void {
-  const storedValue = session?.isCalendarEnabled;
-  const previousValueRef = useRef(storedValue);
-  useEffect(() => {
-    if (storedValue !== undefined && storedValue !== previousValueRef.current)
-      form.setValue('isCalendarEnabled', storedValue);
-    previousValueRef.current = storedValue;
-  }, [form, storedValue]);
-}
-
 export function CalendarSwitchRow({ form, session }: CalendarSwitchRowProps): ReactNode {
   const navigation = useNavigation();
   const { clock } = useServices();
@@ -37,7 +26,6 @@ export function CalendarSwitchRow({ form, session }: CalendarSwitchRowProps): Re
     control: form.control,
     name: ['isCalendarEnabled', 'status', 'startsAt'],
   });
-  useStoredSwitchChanges({ form, session });
 
   // An unknown permission counts as granted, so that the switch does not flicker while it loads.
   const isAvailable = calendarSync && (permission ?? 'granted') === 'granted';

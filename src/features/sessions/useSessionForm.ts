@@ -14,6 +14,7 @@ import { useSettings } from '../storage/StorageContext';
 import { saveSubmission } from './saveSubmission';
 import type { SessionFormSource } from './sessionForm';
 import { useSaveQuestions, type SavePurpose } from './useSaveQuestions';
+import { useStoredCalendarSwitch } from './useStoredCalendarSwitch';
 
 /** Each function resolves false when the user went back or has been told about a problem. */
 export interface SessionFormController extends Omit<
@@ -50,6 +51,7 @@ export function useSessionForm(source: SessionFormSource, initialStartsAt?: numb
     isNew: session === null,
     schema: sessionSchema,
   });
+  useStoredCalendarSwitch(form, writer, session && baseValues);
 
   async function confirmForm(purpose: SavePurpose): Promise<Submission<SessionSubmission> | null> {
     const submission = await validateForm();
