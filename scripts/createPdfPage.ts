@@ -25,6 +25,14 @@ function bundleFile(entryPath: string): string {
   return outputFiles.map(({ text }) => text).join('');
 }
 
+/** One non-ASCII character makes Hermes store the whole page as UTF-16, and esbuild leaves them in regular expressions. */
+function escapeNonAscii(script: string): string {
+  return script.replace(
+    /[\u0080-\uFFFF]/g,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
 /** Data blocks, which the browser does not parse, so an unused asset costs almost no time. */
 function listAssetElements(): string[] {
   return Object.entries(ASSET_PATTERNS).flatMap(([directoryName, pattern]) =>
@@ -39,7 +47,7 @@ function listAssetElements(): string[] {
 
 /** Returns one HTML document with the script at `entryPath`, pdf.js and its assets. It can load nothing else. */
 export function createPdfPage(entryPath: string): string {
-  const script = bundleFile(entryPath);
+  const script = escapeNonAscii(bundleFile(entryPath));
   const policy = [
     `default-src 'none'`,
     `script-src 'sha256-${createHash('sha256').update(script).digest('base64')}' 'wasm-unsafe-eval'`,

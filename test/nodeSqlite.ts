@@ -9,7 +9,7 @@ import {
   type SqlValue,
 } from '../src/services/SqliteService';
 
-export function wrapNodeDatabase(database: NodeDatabase.Database): SqliteConnection {
+function wrapNodeDatabase(database: NodeDatabase.Database): SqliteConnection {
   return {
     async executeStatement<Row>(sql: string, parameters: readonly SqlValue[] = []) {
       const statement = database.prepare(sql);

@@ -30,7 +30,7 @@ export async function renderApp<Seeded = undefined>({
   return { user, services, database, seeded };
 }
 
-export async function waitForPatientsTab() {
+async function waitForPatientsTab() {
   await screen.findByText(/^No patients yet$|^\d+ active/);
 }
 

@@ -15,9 +15,9 @@ export function IframePdfWebView({ ref, label, onMessage, onCrash }: PdfWebViewP
   });
   const reportCrash = useEffectEvent(onCrash);
   useEffect(() => {
-    const listener = (event: MessageEvent<string>): void => forwardMessage(event);
-    window.addEventListener('message', listener);
-    return () => window.removeEventListener('message', listener);
+    const handleMessage = (event: MessageEvent<string>): void => forwardMessage(event);
+    window.addEventListener('message', handleMessage);
+    return () => window.removeEventListener('message', handleMessage);
   }, []);
   useEffect(() => pdfWebViewFaults.crashEvents.subscribe(() => reportCrash()), []);
 

@@ -2,6 +2,8 @@ import type { Generated, Kysely } from 'kysely';
 import type { CalendarDate } from '../domain/calendarDate';
 import type { ClinicalRecord } from '../domain/clinicalRecord';
 import type { Patient } from '../domain/patient';
+import type { ExportLog } from '../domain/reports/exportLog';
+import type { Score } from '../domain/score';
 import type { Session } from '../domain/session';
 import type { Settings } from '../domain/settings';
 
@@ -45,29 +47,6 @@ export interface DocumentRow {
   previewText: string;
 }
 
-export interface ExportLogRow {
-  id: string;
-  patientId: string;
-  type: 'record' | 'progress' | 'statement';
-  rangeStart: CalendarDate;
-  rangeEnd: CalendarDate;
-  purpose: string;
-  recipient: string;
-  fileName: string;
-  pageCount: number;
-  createdAt: number;
-}
-
-export interface ScoreRow {
-  id: string;
-  patientId: string;
-  scale: 'PHQ-9' | 'GAD-7';
-  total: number;
-  scoreDate: CalendarDate;
-  createdAt: number;
-  updatedAt: number;
-}
-
 export type SearchSourceType = 'patient' | 'session' | 'record' | 'document';
 
 interface SearchEntryRow {
@@ -91,9 +70,9 @@ export interface Tables {
   documents: DocumentRow;
   document_pages: { documentId: string; pageIndex: number; text: string };
   document_files: { documentId: string; bytes: Uint8Array };
-  export_logs: ExportLogRow;
+  export_logs: ExportLog;
   export_files: { exportLogId: string; bytes: Uint8Array };
-  scores: ScoreRow;
+  scores: Score & { patientId: string; createdAt: number; updatedAt: number };
   drafts: {
     subjectId: string;
     formName: string;

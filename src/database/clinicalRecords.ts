@@ -3,8 +3,12 @@ import { runInTransaction, type ClinicalRecordRow, type Database } from './Datab
 import { runDeletion } from './maintenance';
 import { replaceSearchEntry } from './searchEntries';
 
-export function parseClinicalRecordRow(row: ClinicalRecordRow): ClinicalRecord {
-  return { ...row, sections: JSON.parse(row.sections) as RecordSections };
+export function parseSections(sectionsJson: string): RecordSections {
+  return JSON.parse(sectionsJson) as RecordSections;
+}
+
+function parseClinicalRecordRow(row: ClinicalRecordRow): ClinicalRecord {
+  return { ...row, sections: parseSections(row.sections) };
 }
 
 /** Inserts or updates by id. The record's session must exist. */

@@ -1,5 +1,5 @@
-import type { RecordSections } from '../domain/clinicalRecord';
 import { selectPlanExcerpts, type PlanExcerpt } from '../domain/previousPlan';
+import { parseSections } from './clinicalRecords';
 import type { Database } from './Database';
 
 /** Reads what the patient's done sessions that start before `before` say about the next one. */
@@ -25,7 +25,7 @@ export async function listPlanExcerpts(
     .where('notes', '!=', '')
     .executeTakeFirst();
   return selectPlanExcerpts(
-    lastRecord ? { ...lastRecord, sections: JSON.parse(lastRecord.sections) as RecordSections } : null,
+    lastRecord ? { ...lastRecord, sections: parseSections(lastRecord.sections) } : null,
     lastNote ?? null,
   );
 }

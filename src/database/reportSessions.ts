@@ -1,7 +1,7 @@
 import { toTimeRange } from '../domain/calendarDate';
-import type { RecordSections } from '../domain/clinicalRecord';
 import type { ReportSession } from '../domain/reports/report';
 import type { ReportOptions } from '../domain/reports/reportOptions';
+import { parseSections } from './clinicalRecords';
 import type { Database } from './Database';
 
 /**
@@ -42,7 +42,6 @@ export async function listReportSessions(
   return (await query.execute()).map(({ template, sections: sectionsJson, notes = '', ...session }) => ({
     ...session,
     notes,
-    record:
-      template && sectionsJson ? { template, sections: JSON.parse(sectionsJson) as RecordSections } : null,
+    record: template && sectionsJson ? { template, sections: parseSections(sectionsJson) } : null,
   }));
 }

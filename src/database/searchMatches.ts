@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { parseCalendarDate } from '../domain/calendarDate';
-import { getRecordTitle, type RecordSections } from '../domain/clinicalRecord';
+import { getRecordTitle } from '../domain/clinicalRecord';
 import { createExcerpt } from '../domain/searchText';
+import { parseSections } from './clinicalRecords';
 import type { Database, SearchSourceType } from './Database';
 import { matchSearchEntry } from './search';
 
@@ -67,7 +68,7 @@ async function readSourceContent(database: Database, entry: MatchingEntry): Prom
         .where('clinical_records.id', '=', entry.sourceId)
         .executeTakeFirstOrThrow();
       const label = getRecordTitle(record.template);
-      const sectionTexts = Object.values(JSON.parse(record.sections) as RecordSections);
+      const sectionTexts = Object.values(parseSections(record.sections));
       return { occurredAt: record.startsAt, fields: sectionTexts.map((text) => ({ label, text })) };
     }
     case 'document': {

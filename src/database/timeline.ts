@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { parseCalendarDate } from '../domain/calendarDate';
-import type { RecordSections, RecordTemplate } from '../domain/clinicalRecord';
+import type { RecordTemplate } from '../domain/clinicalRecord';
 import type { SessionStatus } from '../domain/session';
+import { parseSections } from './clinicalRecords';
 import type { Database } from './Database';
 import { findUnsavedSession } from './drafts';
 import { SESSION_HAS_DRAFT, SESSION_NUMBER } from './sessionExpressions';
@@ -74,10 +75,7 @@ async function listLaterOccurrenceIds(
 }
 
 function createRecordPreview(sectionsJson: string): string {
-  return Object.values(JSON.parse(sectionsJson) as RecordSections)
-    .join(' ')
-    .trim()
-    .slice(0, PREVIEW_LENGTH);
+  return Object.values(parseSections(sectionsJson)).join(' ').trim().slice(0, PREVIEW_LENGTH);
 }
 
 async function listSessionEntries(

@@ -3,7 +3,7 @@ import type { IdentifierSpan, MaskingResult, Replacement } from './maskingResult
 import { createPlaceholderIssuer, listPlaceholders } from './placeholders';
 import type { Note } from './text/Note';
 import { replaceRanges } from './text/ranges';
-import { listFoldedWords } from './text/tokenize';
+import { listFoldedWords } from './text/tokenizeText';
 
 // Enough to tell phone numbers apart, whether or not they have a country or area code.
 const PHONE_KEY_LENGTH = 7;

@@ -11,7 +11,7 @@ import {
 } from './placeholders';
 import { Note } from './text/Note';
 import { findPatternRanges, replaceRanges } from './text/ranges';
-import { listFoldedWords, tokenize } from './text/tokenize';
+import { listFoldedWords, tokenizeText } from './text/tokenizeText';
 
 export function findPlaceholderRanges(text: string): TextRange[] {
   return findPatternRanges(text, PLACEHOLDER_PATTERN);
@@ -33,8 +33,8 @@ export function undoReplacement(result: MaskingResult, placeholder: string): Mas
 function findOccurrences(text: string, { text: candidateText, kind }: Candidate): TextRange[] {
   const expectedWords = listFoldedWords(candidateText);
   // The "(" and "+" of a phone number are not part of a token.
-  const prefix = candidateText.slice(0, tokenize(candidateText)[0]?.start);
-  return scanTokens(tokenize(text), (first) => {
+  const prefix = candidateText.slice(0, tokenizeText(candidateText)[0]?.start);
+  return scanTokens(tokenizeText(text), (first) => {
     let last = first;
     const isMatch = expectedWords.every((word, index) => {
       if (index > 0) last = last.next;

@@ -2,7 +2,7 @@ import { isClinicalUse } from './detectors/clinicalContext';
 import { createSpan, extendRun, scanTokens } from './detectors/spans';
 import type { Candidate } from './maskingResult';
 import type { Note } from './text/Note';
-import { foldWord, hasNameCasing, type Token } from './text/tokenize';
+import { foldWord, hasNameCasing, type Token } from './text/tokenizeText';
 import { MONTHS, RELATIVES, ROLES, TITLES } from './wordLists/grammar';
 import { ORGANIZATION_PREFIXES } from './wordLists/organizationWords';
 import { THERAPY_WORDS } from './wordLists/therapyWords';

@@ -1,4 +1,4 @@
-export const MAX_FILE_MEGABYTES = 5;
+const MAX_FILE_MEGABYTES = 5;
 export const MAX_FILE_BYTE_COUNT = MAX_FILE_MEGABYTES * 1024 * 1024;
 export const MAX_ROW_COUNT = 5_000;
 export const MAX_COLUMN_COUNT = 500;

@@ -1,5 +1,5 @@
 import { isOrdinalWord, parseNumber } from '../masking/text/numberWords';
-import { getNextWord, getPreviousWord, type Token } from '../masking/text/tokenize';
+import { getNextWord, getPreviousWord, type Token } from '../masking/text/tokenizeText';
 import { WordList } from '../masking/text/WordList';
 import { UNITS } from '../masking/wordLists/grammar';
 import type { TextRange } from '../text';

@@ -1,7 +1,7 @@
 import { PLACEHOLDER_PATTERN } from '../masking/placeholders';
 import { identifyMedication } from '../masking/text/medications';
 import { findPatternRanges } from '../masking/text/ranges';
-import { listFoldedWords, tokenize, type Token } from '../masking/text/tokenize';
+import { listFoldedWords, tokenizeText, type Token } from '../masking/text/tokenizeText';
 import type { TextRange } from '../text';
 import { detectLanguage } from './detectLanguage';
 import { findUnsupportedNumbers } from './findUnsupportedNumbers';
@@ -52,8 +52,8 @@ function findUnsupportedMedications(sectionTokens: Token[], noteTokens: Token[])
  */
 export function findUnsupportedContent(sectionText: string, notesText: string): UnsupportedSpan[] {
   const language = detectLanguage(`${notesText} ${sectionText}`);
-  const sectionTokens = tokenize(sectionText);
-  const noteTokens = tokenize(notesText);
+  const sectionTokens = tokenizeText(sectionText);
+  const noteTokens = tokenizeText(notesText);
   const toSpans = (kind: UnsupportedKind, ranges: TextRange[]): UnsupportedSpan[] =>
     ranges.map(({ start, end }) => ({ start, end, text: sectionText.slice(start, end), kind }));
 

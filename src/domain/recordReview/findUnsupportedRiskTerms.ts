@@ -1,5 +1,5 @@
 import { findPatternRanges } from '../masking/text/ranges';
-import { foldInPlace } from '../masking/text/tokenize';
+import { foldInPlace } from '../masking/text/tokenizeText';
 import type { TextRange } from '../text';
 import type { NoteLanguage } from './detectLanguage';
 

@@ -36,7 +36,7 @@ const PATIENT_MENTION = /(?:(?<!\p{L})(\p{L}+) )?\[patient\]/giu;
 const SENTENCE_START = /(?:^|[.!?]["”)]?\s|\n)[\s"“(¿¡*•–-]*$/;
 const SENTENCE_START_WINDOW = 12;
 
-function capitalize(text: string): string {
+function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
@@ -48,13 +48,13 @@ function restorePatient(text: string, wording: PatientWording): string {
     .replace(PATIENT_MENTION, (_match, previousWord: string | undefined, offset: number, source: string) => {
       if (previousWord === undefined) {
         const precedingText = source.slice(Math.max(0, offset - SENTENCE_START_WINDOW), offset);
-        return `${SENTENCE_START.test(precedingText) ? capitalize(article) : article} ${noun}`;
+        return `${SENTENCE_START.test(precedingText) ? capitalizeText(article) : article} ${noun}`;
       }
       const lowerCaseWord = previousWord.toLowerCase();
       if (determiners.split(' ').includes(lowerCaseWord)) return `${previousWord} ${noun}`;
       const contraction = Object.entries(contractions).find(([word]) => word === lowerCaseWord)?.[1];
       if (contraction === undefined) return `${previousWord} ${article} ${noun}`;
-      return `${previousWord === lowerCaseWord ? contraction : capitalize(contraction)} ${noun}`;
+      return `${previousWord === lowerCaseWord ? contraction : capitalizeText(contraction)} ${noun}`;
     });
 }
 

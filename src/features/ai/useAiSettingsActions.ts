@@ -29,7 +29,7 @@ export function useAiSettingsActions(): AiSettingsActions {
       });
       return false;
     }
-    await Promise.allSettled([refreshData()]);
+    await refreshData();
     return true;
   }
 

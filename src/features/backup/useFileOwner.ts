@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 type DeleteFile = () => Promise<void>;
 
 /** Holds the one temporary file that the current step of a flow needs. */
-export class FileOwner {
+class FileOwner {
   private deleteHeldFile: DeleteFile | null = null;
   private isClosed = false;
 

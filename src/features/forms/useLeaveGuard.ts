@@ -4,6 +4,11 @@ import { useDialogs } from '../../ui/overlay/useDialogs';
 import { useStorage } from '../storage/StorageContext';
 import type { DraftWriter } from './DraftWriter';
 
+export const DRAFT_FAILURE_TEXT = {
+  title: 'Couldn’t keep the draft',
+  message: 'Your text is still here. Check the phone’s free storage, then try again.',
+};
+
 /** Asks before a screen with unsaved changes closes, by its button, a swipe or the Android back button. */
 export function useLeaveGuard<Values extends object>(writer: DraftWriter<Values>): void {
   const navigation = useNavigation();
@@ -27,10 +32,7 @@ export function useLeaveGuard<Values extends object>(writer: DraftWriter<Values>
     if (choice === null) return false;
     if (choice === 'discard') await writer.discardChanges();
     if (choice === 'keep' && !(await writer.flushDraft())) {
-      await dialogs.showMessage({
-        title: 'Couldn’t keep the draft',
-        message: 'Your text is still here. Check the phone’s free storage, then try again.',
-      });
+      await dialogs.showMessage(DRAFT_FAILURE_TEXT);
       return false;
     }
     // Lists mark items that have a draft.

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import type { PatientSummary } from '../../database/patientSummaries';
 import { Avatar } from '../../ui/Avatar';
 import { Badge } from '../../ui/Badge';
@@ -14,7 +14,13 @@ function PatientBadge({ patient }: { patient: PatientSummary }): ReactNode {
   return patient.isNoteDue && <Badge label="Note due" tone="warning" />;
 }
 
-export function PatientRow({ patient, now }: { patient: PatientSummary; now: number }): ReactNode {
+export const PatientRow = memo(function PatientRow({
+  patient,
+  now,
+}: {
+  patient: PatientSummary;
+  now: number;
+}): ReactNode {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const { id, fullName, lastSessionAt } = patient;
@@ -32,4 +38,4 @@ export function PatientRow({ patient, now }: { patient: PatientSummary; now: num
       onPress={() => navigation.navigate('PatientDetail', { patientId: id })}
     />
   );
-}
+});

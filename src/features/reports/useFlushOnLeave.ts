@@ -21,7 +21,7 @@ export function useFlushOnLeave<Values extends object>(writer: DraftWriter<Value
         isDestructive: true,
       }));
     if (!canLeave) return;
-    await Promise.allSettled([refreshData()]);
+    await refreshData();
     leaveScreen();
   });
 

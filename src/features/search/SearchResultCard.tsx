@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRecyclingState } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PatientSummary } from '../../database/patientSummaries';
 import { INITIAL_MATCH_LIMIT, listPatientMatches } from '../../database/searchMatches';
@@ -16,7 +16,13 @@ import { SearchMatchRow } from './SearchMatchRow';
 const MATCH_PAGE_SIZE = 10;
 
 /** Loads its own excerpts, so that only visible results pay for them. */
-export function SearchResultCard({ patient, query }: { patient: PatientSummary; query: string }): ReactNode {
+export const SearchResultCard = memo(function SearchResultCard({
+  patient,
+  query,
+}: {
+  patient: PatientSummary;
+  query: string;
+}): ReactNode {
   const navigation = useNavigation();
   const patientId = patient.id;
   const [limit, setLimit] = useRecyclingState(INITIAL_MATCH_LIMIT, [patientId, query]);
@@ -67,7 +73,7 @@ export function SearchResultCard({ patient, query }: { patient: PatientSummary; 
       </CardGroup>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingBottom: SPACING.md },

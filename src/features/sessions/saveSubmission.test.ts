@@ -15,7 +15,7 @@ import { getTimeline } from '../../database/timeline';
 import { SESSION_FORM_NAME } from '../../domain/draft';
 import { toSessionFormValues, type SessionFormValues, type SessionSubmission } from '../../domain/session';
 import { commitPendingSession } from './commitPendingSession';
-import { listNewOverlaps } from './saveSubmission';
+import { listNewOverlaps, saveSubmission } from './saveSubmission';
 
 let database: Database;
 let patientId: string;
@@ -28,6 +28,15 @@ beforeEach(async () => {
 function addDraft(subjectId: string, values: Partial<SessionFormValues>) {
   return saveDraft(database, { formName: SESSION_FORM_NAME, subjectId, patientId }, values, TEST_NOW);
 }
+
+it('leaves a moved session with its new patient', async () => {
+  const newPatientId = await addPatient(database, { fullName: 'Noah Weiss' });
+  const id = await addSession(database, newPatientId);
+
+  await saveSubmission(database, { id, patientId }, buildSubmission({}), TEST_NOW);
+
+  expect(await findSession(database, id)).toMatchObject({ patientId: newPatientId });
+});
 
 describe('a new series', () => {
   it('stores ordinary sessions that share a seriesId', async () => {

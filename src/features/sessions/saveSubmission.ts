@@ -93,11 +93,12 @@ export async function saveSubmission(
   now: number,
 ): Promise<void> {
   const session = await findSession(transaction, identity.id);
-  const patient = await getPatient(transaction, identity.patientId);
+  // The stored row decides, because an editor can still name the patient from before a move.
+  const patient = await getPatient(transaction, session?.patientId ?? identity.patientId);
   const change = await findChosenChange(transaction, session, submission);
 
   const fee = resolveSessionFee(submission, patient.feeCents);
-  await saveSession(transaction, identity, { ...submission, ...fee }, now);
+  await saveSession(transaction, { id: identity.id, patientId: patient.id }, { ...submission, ...fee }, now);
 
   if (change?.kind === 'reschedule') await updateOccurrenceSlots(transaction, change.occurrences, now);
   if (change?.kind === 'cancel') {

@@ -10,6 +10,7 @@ import { useServices } from '../../services/ServicesContext';
 import { useFormatter } from '../../ui/FormatterProvider';
 import { useDialogs } from '../../ui/overlay/useDialogs';
 import { useDraftForm, type DraftForm, type Submission } from '../forms/useDraftForm';
+import { DRAFT_FAILURE_TEXT } from '../forms/useLeaveGuard';
 import { useSettings } from '../storage/StorageContext';
 import { saveSubmission } from './saveSubmission';
 import type { SessionFormSource } from './sessionForm';
@@ -72,10 +73,7 @@ export function useSessionForm(source: SessionFormSource, initialStartsAt?: numb
 
   async function storeDraft(): Promise<boolean> {
     if (await writer.exposeDraft()) return true;
-    await dialogs.showMessage({
-      title: 'Couldn’t keep the draft',
-      message: 'Your text is still here. Check the phone’s free storage, then try again.',
-    });
+    await dialogs.showMessage(DRAFT_FAILURE_TEXT);
     return false;
   }
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { isSameYear } from 'date-fns/isSameYear';
 import FileText from 'lucide-react-native/icons/file-text';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { TimelineEntry } from '../../database/timeline';
 import { TEMPLATE_LABELS } from '../../domain/clinicalRecord';
@@ -38,7 +38,7 @@ function EntryBadges({ entry }: { entry: TimelineEntry }): ReactNode {
   );
 }
 
-export function TimelineRow({
+export const TimelineRow = memo(function TimelineRow({
   entry,
   patientId,
   now,
@@ -86,7 +86,7 @@ export function TimelineRow({
       </Column>
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
   row: { flexDirection: 'row', gap: SPACING.sm },

@@ -1,6 +1,6 @@
 import type { Note } from '../text/Note';
 import { isNumberWord, parseNumber } from '../text/numberWords';
-import { getNextWord, type Token } from '../text/tokenize';
+import { getNextWord, type Token } from '../text/tokenizeText';
 import { NUMBER_LABELS, POSITION_WORDS } from '../wordLists/addressWords';
 import { UNITS } from '../wordLists/grammar';
 import { extendRun } from './spans';

@@ -7,7 +7,7 @@ import {
   isPossessiveSuffix,
   listFollowingTokens,
   type Token,
-} from '../text/tokenize';
+} from '../text/tokenizeText';
 import { WordList } from '../text/WordList';
 import { GIVEN_NAMES } from '../wordLists/givenNames';
 import { MONTHS, NAME_CONNECTORS } from '../wordLists/grammar';

@@ -8,7 +8,7 @@ import {
   listFollowingTokens,
   listPrecedingTokens,
   type Token,
-} from '../text/tokenize';
+} from '../text/tokenizeText';
 import { WordList } from '../text/WordList';
 import { GIVEN_NAMES } from '../wordLists/givenNames';
 import { CONJUNCTIONS, NAME_CONNECTORS } from '../wordLists/grammar';

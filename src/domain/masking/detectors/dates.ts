@@ -1,7 +1,7 @@
 import type { IdentifierSpan } from '../maskingResult';
 import type { Note } from '../text/Note';
 import { isOrdinalWord, parseNumber } from '../text/numberWords';
-import { getNextWord, getPreviousWord, hasNameCasing, matchPhrase, type Token } from '../text/tokenize';
+import { getNextWord, getPreviousWord, hasNameCasing, matchPhrase, type Token } from '../text/tokenizeText';
 import { WordList } from '../text/WordList';
 import { MONTHS, UNITS } from '../wordLists/grammar';
 import { createSpan, scanTokens } from './spans';

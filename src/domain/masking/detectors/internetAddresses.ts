@@ -7,7 +7,7 @@ import {
   getPreviousWord,
   listPrecedingTokens,
   type Token,
-} from '../text/tokenize';
+} from '../text/tokenizeText';
 import { WordList } from '../text/WordList';
 import { createSpan, extendRun, findPatternSpans, scanTokens } from './spans';
 

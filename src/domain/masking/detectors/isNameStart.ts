@@ -6,7 +6,7 @@ import {
   hasNameCasing,
   isPossessiveSuffix,
   type Token,
-} from '../text/tokenize';
+} from '../text/tokenizeText';
 import { WordList } from '../text/WordList';
 import { GIVEN_NAMES } from '../wordLists/givenNames';
 import { CONJUNCTIONS, MONTHS, TITLES } from '../wordLists/grammar';

@@ -7,7 +7,7 @@ import {
   hasNameCasing,
   isPossessiveSuffix,
   type Token,
-} from '../text/tokenize';
+} from '../text/tokenizeText';
 import { WordList } from '../text/WordList';
 import { isClinicalUse } from './clinicalContext';
 import {

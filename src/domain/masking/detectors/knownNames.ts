@@ -1,6 +1,6 @@
 import type { IdentifierKind, IdentifierSpan, MaskingPatient } from '../maskingResult';
 import type { Note } from '../text/Note';
-import { tokenize, type Token } from '../text/tokenize';
+import { tokenizeText, type Token } from '../text/tokenizeText';
 import { GIVEN_NAMES } from '../wordLists/givenNames';
 import { NAME_PARTICLES, RELATIVES, ROLES, TITLES } from '../wordLists/grammar';
 import { isUsedAsName } from './isUsedAsName';
@@ -36,7 +36,7 @@ function findMentions(note: Note, namesByWord: Map<string, KnownName>): Identifi
 
 /** The field is free text, such as "Ann Lee (sister), evenings only, 555-0100". */
 export function findEmergencyContact(note: Note, patient: MaskingPatient): IdentifierSpan[] {
-  const words = tokenize(patient.emergencyContact ?? '').filter(
+  const words = tokenizeText(patient.emergencyContact ?? '').filter(
     (token) =>
       isNameWord(note, token) &&
       (token.isCapitalized || note.isUncommonWord(token) || GIVEN_NAMES.has(token.folded)),

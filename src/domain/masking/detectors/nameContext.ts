@@ -1,5 +1,5 @@
 import type { Note } from '../text/Note';
-import { followsPhrase, getPreviousWord, isPossessiveSuffix, type Token } from '../text/tokenize';
+import { followsPhrase, getPreviousWord, isPossessiveSuffix, type Token } from '../text/tokenizeText';
 import { WordList } from '../text/WordList';
 import { GIVEN_NAMES } from '../wordLists/givenNames';
 import {

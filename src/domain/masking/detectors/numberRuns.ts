@@ -1,6 +1,6 @@
 import type { Note } from '../text/Note';
 import { isOrdinalWord, parseNumber } from '../text/numberWords';
-import type { Token } from '../text/tokenize';
+import type { Token } from '../text/tokenizeText';
 import { WordList } from '../text/WordList';
 import { CUE_FILLERS, ID_CUES, PHONE_CUES } from '../wordLists/numberCues';
 

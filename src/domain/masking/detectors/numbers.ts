@@ -1,7 +1,7 @@
 import type { IdentifierKind, IdentifierSpan } from '../maskingResult';
 import type { Note } from '../text/Note';
 import { findPatternRanges } from '../text/ranges';
-import { getNextWord, type Token } from '../text/tokenize';
+import { getNextWord, type Token } from '../text/tokenizeText';
 import { WordList } from '../text/WordList';
 import { UNITS } from '../wordLists/grammar';
 import { CUE_FILLERS, ID_CUES, NUMBER_CUES, PHONE_CUES } from '../wordLists/numberCues';

@@ -1,5 +1,5 @@
 import type { Note } from '../text/Note';
-import { followsPhrase, getPreviousWord, type Token } from '../text/tokenize';
+import { followsPhrase, getPreviousWord, type Token } from '../text/tokenizeText';
 import { WordList } from '../text/WordList';
 import { MONTHS, UNITS } from '../wordLists/grammar';
 import {

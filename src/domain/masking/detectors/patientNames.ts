@@ -2,7 +2,13 @@ import type { IdentifierSpan, MaskingPatient } from '../maskingResult';
 import { canBeOrdinaryWord } from '../text/classifyWord';
 import type { Note } from '../text/Note';
 import { findPatternRanges } from '../text/ranges';
-import { hasNameCasing, listFoldedWords, listFollowingTokens, tokenize, type Token } from '../text/tokenize';
+import {
+  hasNameCasing,
+  listFoldedWords,
+  listFollowingTokens,
+  tokenizeText,
+  type Token,
+} from '../text/tokenizeText';
 import { GIVEN_NAMES } from '../wordLists/givenNames';
 import { NAME_PARTICLES, NAME_SUFFIXES, RELATIVES, TITLES } from '../wordLists/grammar';
 import { isUsedAsName } from './isUsedAsName';
@@ -29,7 +35,7 @@ const UNSPACED_SCRIPT_RUN = /[\u0E00-\u0E7F\u3040-\u30FF\u3400-\u9FFF\uAC00-\uD7
 
 function parsePatientName({ fullName, preferredName, emergencyContact }: MaskingPatient): PatientName {
   const listWords = (name: string): string[] =>
-    tokenize(name).flatMap((token) => (token.type === 'word' ? token.folded : []));
+    tokenizeText(name).flatMap((token) => (token.type === 'word' ? token.folded : []));
   const fullNameWords = listWords(fullName).filter((word) => !TITLES.has(word));
   const preferredWords = listWords(preferredName ?? '').filter((word) => !TITLES.has(word));
   const isFiller = (word: string, index: number, words: string[]): boolean =>

@@ -1,6 +1,6 @@
 import type { IdentifierSpan } from '../maskingResult';
 import type { Note } from '../text/Note';
-import { hasNameCasing, listFollowingTokens, type Token } from '../text/tokenize';
+import { hasNameCasing, listFollowingTokens, type Token } from '../text/tokenizeText';
 import { WordList } from '../text/WordList';
 import { GIVEN_NAMES } from '../wordLists/givenNames';
 import { CONJUNCTIONS, NAME_PARTICLES, NAME_SUFFIXES } from '../wordLists/grammar';

@@ -1,7 +1,7 @@
 import type { IdentifierKind, IdentifierSpan } from '../maskingResult';
 import type { Note } from '../text/Note';
 import { findPatternRanges } from '../text/ranges';
-import type { Token } from '../text/tokenize';
+import type { Token } from '../text/tokenizeText';
 
 export function createSpan(first: Token, last: Token, kind: IdentifierKind): IdentifierSpan {
   return { start: first.start, end: last.end, kind };

@@ -8,7 +8,7 @@ import {
   listFollowingTokens,
   matchPhrase,
   type Token,
-} from '../text/tokenize';
+} from '../text/tokenizeText';
 import { WordList } from '../text/WordList';
 import {
   AMBIGUOUS_STREET_SUFFIXES,

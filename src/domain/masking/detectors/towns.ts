@@ -1,6 +1,6 @@
 import type { IdentifierSpan } from '../maskingResult';
 import type { Note } from '../text/Note';
-import { followsPhrase, getPreviousWord, hasNameCasing, matchPhrase, type Token } from '../text/tokenize';
+import { followsPhrase, getPreviousWord, hasNameCasing, matchPhrase, type Token } from '../text/tokenizeText';
 import { WordList } from '../text/WordList';
 import { GIVEN_NAMES } from '../wordLists/givenNames';
 import { MONTHS, NAME_CONNECTORS } from '../wordLists/grammar';

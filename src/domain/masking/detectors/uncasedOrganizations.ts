@@ -7,7 +7,7 @@ import {
   listFollowingTokens,
   matchPhrase,
   type Token,
-} from '../text/tokenize';
+} from '../text/tokenizeText';
 import { WordList } from '../text/WordList';
 import { GIVEN_NAMES } from '../wordLists/givenNames';
 import { NAME_CONNECTORS } from '../wordLists/grammar';

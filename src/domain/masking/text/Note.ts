@@ -2,7 +2,7 @@ import { detectLanguage, type NoteLanguage } from '../../recordReview/detectLang
 import { ALLOWED_PHRASES } from '../wordLists/allowedPhrases';
 import { DETERMINERS } from '../wordLists/grammar';
 import { classifyWord, isNounLikeName, type WordClass } from './classifyWord';
-import { foldInPlace, getPreviousWord, matchPhrase, tokenize, type Token } from './tokenize';
+import { foldInPlace, getPreviousWord, matchPhrase, tokenizeText, type Token } from './tokenizeText';
 
 const MIN_CAPITALIZED_WORD_COUNT = 2;
 
@@ -33,7 +33,7 @@ export class Note {
     sourceNote?: Note,
   ) {
     this.foldedText = foldInPlace(text);
-    this.tokens = tokenize(text);
+    this.tokens = tokenizeText(text);
     this.words = this.tokens.filter((token) => token.type === 'word');
     this.language = detectLanguage(text);
     this.classesByWord = sourceNote?.language === this.language ? sourceNote.classesByWord : new Map();

@@ -1,5 +1,5 @@
 import type { NoteLanguage } from '../../recordReview/detectLanguage';
-import { getNextWord, type Token } from './tokenize';
+import { getNextWord, type Token } from './tokenizeText';
 
 export interface ParsedNumber {
   value: number;

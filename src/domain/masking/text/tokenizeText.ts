@@ -75,7 +75,7 @@ function isAbbreviation(token: Token, followingSeparator: string): boolean {
   return followingSeparator.startsWith('/') || (token.isUpperCase && !endsLongerWord);
 }
 
-export function tokenize(text: string): Token[] {
+export function tokenizeText(text: string): Token[] {
   const boundary = createBoundary();
   const tokens: Token[] = [];
   let previous = boundary;
@@ -110,7 +110,7 @@ export function tokenize(text: string): Token[] {
 }
 
 export function listFoldedWords(text: string): string[] {
-  return tokenize(text).map((token) => token.folded);
+  return tokenizeText(text).map((token) => token.folded);
 }
 
 /** Returns the folded token before `token`, or '' across punctuation. */
