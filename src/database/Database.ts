@@ -72,7 +72,7 @@ export interface Tables {
   document_files: { documentId: string; bytes: Uint8Array };
   export_logs: ExportLog;
   export_files: { exportLogId: string; bytes: Uint8Array };
-  scores: Score & { patientId: string; createdAt: number; updatedAt: number };
+  scores: Score & { createdAt: number; updatedAt: number };
   drafts: {
     subjectId: string;
     formName: string;
