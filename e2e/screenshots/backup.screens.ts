@@ -5,7 +5,7 @@ import {
   openBackupScreen,
   submitPassphrase,
 } from '../backupSteps';
-import { test } from '../fixtures';
+import { PREVIEW_START_TIME, test } from '../fixtures';
 import { captureState } from './captureState';
 
 const DAY_MS = 86_400_000;
@@ -57,7 +57,7 @@ test('the reminder', async ({ preview, page }) => {
   await preview.getText('Changes to back up').waitFor();
   await captureState(preview, 'backup-outdated');
 
-  await page.clock.setSystemTime(Date.now() + 15 * DAY_MS);
+  await page.clock.setSystemTime(PREVIEW_START_TIME + 15 * DAY_MS);
   await preview.pressPanelButton('61 s in the background');
   await preview.getText(/^No backup since/).waitFor();
   await captureState(preview, 'backup-reminder');
